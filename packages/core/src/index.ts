@@ -3,6 +3,7 @@ export * from './geometry/bounds';
 export * from './geometry/mercator';
 export * from './geometry/path';
 export * from './geometry/sphere';
+export * from './offline/tileGrid';
 export * from './palette';
 export * from './random';
 export * from './schemas/common';
