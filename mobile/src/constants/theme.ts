@@ -10,6 +10,11 @@ export const colors = {
   destructiveTint: '#2E1F1A',
   longPressFill: 'rgba(169, 199, 160, 0.28)',
   longPressFillOnLight: 'rgba(14, 18, 16, 0.22)',
+  markerShadow: 'rgba(14, 18, 16, 0.35)',
+  accuracyFill: 'rgba(31, 86, 217, 0.16)',
+  mapCreditFill: 'rgba(244, 240, 226, 0.85)',
+  wayBridleway: '#D79BE0',
+  wayPath: '#DCC9A0',
 } as const;
 
 export type ColorName = keyof typeof colors;
@@ -54,6 +59,7 @@ export const typography = {
   caption: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
   captionStrong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  mapCredit: { fontFamily: fonts.medium, fontSize: 10, lineHeight: 16 },
   overline: {
     fontFamily: fonts.bold,
     fontSize: 12,
@@ -79,6 +85,7 @@ export const maxFontScales: Record<TextVariant, number> = {
   caption: 2,
   captionStrong: 2,
   small: 2,
+  mapCredit: 1,
   overline: 1.5,
 };
 

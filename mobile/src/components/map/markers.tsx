@@ -1,0 +1,70 @@
+import { getDistanceM, type LatLon } from '@hoofway/core';
+import Flag from 'lucide-react-native/icons/flag';
+import House from 'lucide-react-native/icons/house';
+import Play from 'lucide-react-native/icons/play';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { colors } from '../../constants/theme';
+import { MARKER_SIZE, type MapMarker } from '../../types/mapView';
+import { MarkerDisc } from './MarkerDisc';
+
+/** A path that ends this close to its start is a loop, and gets no end marker. */
+const LOOP_TOLERANCE_M = 60;
+
+const HEADING_ARROW = (
+  <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox="0 0 44 44">
+    <Circle cx={22} cy={22} r={21} fill={colors.lineCasing} stroke={colors.markerShadow} />
+    <Path d="M22 8 32.5 33 22 27.5 11.5 33Z" fill={colors.route} />
+  </Svg>
+);
+
+export function createRiderMarker(position: LatLon, headingDeg: number | null): MapMarker {
+  const marker = { label: 'Your position', position };
+  return headingDeg === null
+    ? { ...marker, id: 'rider-dot', content: <MarkerDisc diameter={20} fillColor="route" /> }
+    : { ...marker, id: 'rider-arrow', content: HEADING_ARROW, rotationDeg: headingDeg };
+}
+
+export function createStableMarker(position: LatLon): MapMarker {
+  return {
+    id: 'stable',
+    label: 'Stable',
+    position,
+    content: <MarkerDisc diameter={38} fillColor="background" contentColor="accent" icon={House} />,
+  };
+}
+
+export function createStartMarker(position: LatLon): MapMarker {
+  return {
+    id: 'start',
+    label: 'Start point',
+    position,
+    content: <MarkerDisc diameter={32} fillColor="route" icon={Play} />,
+  };
+}
+
+export function createWaypointMarker(position: LatLon, waypointNumber: number): MapMarker {
+  return {
+    id: `waypoint-${waypointNumber}`,
+    label: `Waypoint ${waypointNumber}`,
+    position,
+    content: <MarkerDisc diameter={28} fillColor="route" text={String(waypointNumber)} />,
+  };
+}
+
+export function createEndMarker(position: LatLon): MapMarker {
+  return {
+    id: 'end',
+    label: 'End point',
+    position,
+    content: <MarkerDisc diameter={32} fillColor="background" icon={Flag} />,
+  };
+}
+
+export function createEndpointMarkers(points: readonly LatLon[]): MapMarker[] {
+  if (points.length === 0) return [];
+  const start = points[0];
+  const end = points[points.length - 1];
+  return getDistanceM(start, end) <= LOOP_TOLERANCE_M
+    ? [createStartMarker(start)]
+    : [createStartMarker(start), createEndMarker(end)];
+}
