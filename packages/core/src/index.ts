@@ -3,6 +3,8 @@ export * from './geometry/bounds';
 export * from './geometry/mercator';
 export * from './geometry/path';
 export * from './geometry/sphere';
+export * from './offline/areaSchemas';
+export * from './offline/mapArchive';
 export * from './offline/tileGrid';
 export * from './palette';
 export * from './random';

@@ -1,4 +1,4 @@
-import { getBounds, padBounds, type Bounds } from '../geometry/bounds';
+import { getBounds, intersectsBounds, padBounds, type Bounds } from '../geometry/bounds';
 import { projectToMercator, unprojectFromMercator } from '../geometry/mercator';
 import { interpolatePoint } from '../geometry/path';
 import { getDistanceM, type LatLon } from '../geometry/sphere';
@@ -13,6 +13,7 @@ export const AREA_TILE_ZOOM = 15;
 /** Highest zoom stored along a saved route. */
 export const ROUTE_TILE_ZOOM = 16;
 
+export const AREA_RADIUS_M = 15_000;
 const ROUTE_CORRIDOR_M = 200;
 
 /** A tile of the XYZ Web Mercator grid. */
@@ -41,6 +42,16 @@ export function getTileBounds({ z, x, y }: TileAddress): Bounds {
   ]);
 }
 
+/** True when the tile exists in a map of `coverage`. */
+export function isTileCovered(tile: TileAddress, coverage: readonly { bounds: Bounds }[]): boolean {
+  const tileBounds = getTileBounds(tile);
+  return (
+    tile.z >= MIN_TILE_ZOOM &&
+    tile.z <= MAX_TILE_ZOOM &&
+    coverage.some(({ bounds }) => intersectsBounds(bounds, tileBounds))
+  );
+}
+
 /** Tiles that intersect `bounds`, from MIN_TILE_ZOOM to `maxZoom`, lowest zoom first. */
 export function listTilesInBounds(bounds: Bounds, maxZoom: number): TileAddress[] {
   const tiles: TileAddress[] = [];
@@ -54,16 +65,19 @@ export function listTilesInBounds(bounds: Bounds, maxZoom: number): TileAddress[
   return tiles;
 }
 
-/** Tiles up to AREA_TILE_ZOOM that have a point within `radiusM` of `center`. */
-export function listAreaTiles(center: LatLon, radiusM: number): TileAddress[] {
-  const bounds = padBounds(getBounds([center]), radiusM);
-  return listTilesInBounds(bounds, AREA_TILE_ZOOM).filter((tile) => {
+export function getAreaBounds(center: LatLon): Bounds {
+  return padBounds(getBounds([center]), AREA_RADIUS_M);
+}
+
+/** Tiles up to AREA_TILE_ZOOM that have a point within AREA_RADIUS_M of `center`. */
+export function listAreaTiles(center: LatLon): TileAddress[] {
+  return listTilesInBounds(getAreaBounds(center), AREA_TILE_ZOOM).filter((tile) => {
     const { minLat, minLon, maxLat, maxLon } = getTileBounds(tile);
     const nearestPoint = {
       lat: Math.min(maxLat, Math.max(minLat, center.lat)),
       lon: Math.min(maxLon, Math.max(minLon, center.lon)),
     };
-    return getDistanceM(center, nearestPoint) <= radiusM;
+    return getDistanceM(center, nearestPoint) <= AREA_RADIUS_M;
   });
 }
 
