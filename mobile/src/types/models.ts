@@ -60,4 +60,6 @@ export interface RideSummary {
   durationMs: number;
   distanceM: number;
   pointCount: number;
+  /** Identifies the ride on the server, which purges it when the ride is deleted. */
+  shareToken: string;
 }

@@ -11,7 +11,7 @@ import type {
 import type { OfflineMaps } from '../lib/offline/offlineMaps';
 import type { AppStore } from '../store/createStore';
 import type { PermissionName } from './adapters';
-import type { RouteDetails, RouteSummary } from './models';
+import type { RideSummary, RouteDetails, RouteSummary } from './models';
 
 export type RidePlan =
   | { type: 'free' }
@@ -44,6 +44,8 @@ export interface RouteLibrary {
 }
 
 export interface RideHistory {
+  /** Stores a finished ride without uploading it. */
+  saveRide(summary: RideSummary, points: TrackPoint[]): Promise<void>;
   /** Points from `fromIndex` (default 0) on. For the active ride, pending points are included. */
   loadTrack(rideId: string, fromIndex?: number): Promise<TrackPoint[]>;
   /** A few dozen points, for a thumbnail. */
