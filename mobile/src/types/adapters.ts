@@ -155,6 +155,8 @@ export interface FileSystemAdapter {
 }
 
 export interface BundledRegionAdapter {
+  /** Changes whenever the archive changes; null when the build has none. */
+  getArchiveHash(): Promise<string | null>;
   /** The archive that `region:bundle` wrote, or null when the build has none. */
   readArchive(): Promise<Uint8Array | null>;
 }
