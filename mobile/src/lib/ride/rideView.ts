@@ -1,7 +1,7 @@
 import { getBearingDeg, getDistanceM, SECOND_MS, type InstructionType } from '@hoofway/core';
+import { MAX_TRACK_ACCURACY_M } from './recording';
 import type { GuidanceState, PersistedRide, RidePhase } from './state';
 
-export const MAX_TRACK_ACCURACY_M = 30;
 const GPS_LOST_AFTER_MS = 30 * SECOND_MS;
 
 export type GuidanceStatus =

@@ -66,8 +66,8 @@ export interface RouteProgress {
   backtrackM: number;
   progressM: number;
   maxProgressM: number;
-  /** The rider's position when `progressM` was matched. */
-  matchedPosition: LatLon;
+  /** Position of the last fix that was compared with the route. */
+  lastPosition: LatLon;
   /** Fix time of the first of the current run of fixes that do not match the route. */
   unmatchedSinceMs: number | null;
   /** Turns and hazards below these indexes are announced or passed. */
@@ -86,7 +86,8 @@ export interface GuidanceState {
   /** From an off-route notice until the rider follows a route again. */
   excursion: { hasAnnouncedRoute: boolean } | null;
   bearing: { target: LatLon; announcedDistanceM: number } | null;
-  pendingRequest: { requestId: number; rejoinIndex: number | null } | null;
+  /** `rejoinM` is the target's distance along the route; null when the target is the stable. */
+  pendingRequest: { requestId: number; rejoinM: number | null } | null;
   /** Earliest time of the next route request; also the timeout of `pendingRequest`. */
   nextRequestAtMs: number;
 }
