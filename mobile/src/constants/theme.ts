@@ -7,6 +7,8 @@ export const colors = {
   scrim: 'rgba(6, 9, 7, 0.72)',
   accentTint: 'rgba(169, 199, 160, 0.14)',
   cautionTint: '#2B2517',
+  illustrationFar: '#C9DBB6',
+  illustrationNear: '#7FA479',
   destructiveTint: '#2E1F1A',
   longPressFill: 'rgba(169, 199, 160, 0.28)',
   longPressFillOnLight: 'rgba(14, 18, 16, 0.22)',

@@ -15,6 +15,7 @@ import { Touchable } from './Touchable';
 const SIZES = {
   small: { minHeight: touchTargets.minimum, textVariant: 'captionStrong', iconSize: iconSizes.sm },
   regular: { minHeight: touchTargets.regular, textVariant: 'bodyStrong', iconSize: iconSizes.md },
+  saddle: { minHeight: touchTargets.saddle, textVariant: 'bodyStrong', iconSize: iconSizes.md },
   large: { minHeight: touchTargets.saddle, textVariant: 'heading', iconSize: iconSizes.lg },
 } as const;
 

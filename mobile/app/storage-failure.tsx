@@ -1,0 +1,1 @@
+export { StorageFailureScreen as default } from '../src/components/storage/StorageFailureScreen';
