@@ -1,0 +1,1 @@
+export { StableScreen as default } from '../src/components/stable/StableScreen';
