@@ -1,0 +1,1 @@
+export { CarryAdviceStep as default } from '../../src/components/onboarding/CarryAdviceStep';

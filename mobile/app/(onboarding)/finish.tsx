@@ -1,0 +1,1 @@
+export { FinishStep as default } from '../../src/components/onboarding/FinishStep';

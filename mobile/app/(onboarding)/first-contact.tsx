@@ -1,0 +1,1 @@
+export { ContactStep as default } from '../../src/components/onboarding/ContactStep';

@@ -1,0 +1,1 @@
+export { StableStep as default } from '../../src/components/onboarding/StableStep';

@@ -1,0 +1,1 @@
+export { LocationPermissionStep as default } from '../../src/components/onboarding/PermissionSteps';

@@ -1,0 +1,1 @@
+export { MotionPermissionStep as default } from '../../src/components/onboarding/PermissionSteps';

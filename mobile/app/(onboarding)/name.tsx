@@ -1,0 +1,1 @@
+export { NameStep as default } from '../../src/components/onboarding/NameStep';

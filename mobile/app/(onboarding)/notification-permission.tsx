@@ -1,0 +1,1 @@
+export { NotificationPermissionStep as default } from '../../src/components/onboarding/PermissionSteps';

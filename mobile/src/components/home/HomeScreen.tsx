@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
+import Play from 'lucide-react-native/icons/play';
+import Route from 'lucide-react-native/icons/route';
+import Users from 'lucide-react-native/icons/users';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing, touchTargets } from '../../constants/theme';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { useStartRide } from '../../hooks/useStartRide';
+import { MAP_ZOOMS } from '../../lib/map/focus';
+import { selectStable } from '../../store/profileSlice';
+import { AppText } from '../common/AppText';
+import { BottomPanel, PANEL_OVERLAP } from '../common/BottomPanel';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { FocusedStatusBar } from '../common/FocusedStatusBar';
+import { IconButton } from '../common/IconButton';
+import { AppMap } from '../map/AppMap';
+import { HomeBanner } from './HomeBanner';
+import { HomeGreeting } from './HomeGreeting';
+
+function HomeActions() {
+  const stable = useAppSelector(selectStable);
+  const { startRide, startRideSheet } = useStartRide();
+  return (
+    <>
+      <Button
+        label="Start ride"
+        size="large"
+        icon={Play}
+        onPress={() => startRide({ type: 'free' })}
+      />
+      <ButtonRow>
+        <Button
+          label="Home to stable"
+          variant="secondary"
+          icon={House}
+          onPress={() => (stable ? startRide({ type: 'home' }) : router.push('/stable'))}
+        />
+        <Button
+          label="Plan route"
+          variant="secondary"
+          icon={Route}
+          onPress={() => router.push('/planner')}
+        />
+      </ButtonRow>
+      {startRideSheet}
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const insets = useSafeAreaInsets();
+  const stable = useAppSelector(selectStable);
+  const position = useCurrentPosition();
+  const center = position ?? stable;
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar style="dark" />
+      <AppMap
+        focus={center && { type: 'follow', point: center, zoom: MAP_ZOOMS.surroundings }}
+        insets={{ top: insets.top + touchTargets.saddle, bottom: PANEL_OVERLAP }}
+        stable={stable}
+        rider={position}
+      />
+      <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+        <View style={styles.topRow}>
+          <View style={styles.brand}>
+            <AppText variant="subheading" color="accent" maxFontSizeMultiplier={1}>
+              Hoofway
+            </AppText>
+          </View>
+          <IconButton
+            label="Contacts"
+            icon={Users}
+            variant="dark"
+            onPress={() => router.push('/contacts')}
+          />
+        </View>
+        <HomeBanner position={center} />
+      </View>
+      <BottomPanel hasTabBar>
+        <HomeGreeting position={center} />
+        <HomeActions />
+      </BottomPanel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  topRow: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  brand: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
+});

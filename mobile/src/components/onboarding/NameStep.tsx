@@ -1,0 +1,44 @@
+import { Formik } from 'formik';
+import { Keyboard } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { validatePersonName } from '../../lib/contacts/fieldValidation';
+import { selectProfile, setRiderName } from '../../store/profileSlice';
+import { Button } from '../common/Button';
+import { FormikTextField } from '../common/FormikTextField';
+import { OnboardingStep } from './OnboardingStep';
+import { openStepAfter } from './steps';
+
+export function NameStep() {
+  const { name } = useAppSelector(selectProfile);
+  const dispatch = useAppDispatch();
+
+  function submitName(values: { name: string }) {
+    Keyboard.dismiss();
+    dispatch(setRiderName(values.name.trim()));
+    openStepAfter('name');
+  }
+
+  return (
+    <Formik initialValues={{ name }} onSubmit={submitName}>
+      {({ submitForm }) => (
+        <OnboardingStep
+          step="name"
+          title="What's your name?"
+          description="Your contacts see it on the live link and in an alarm. There is no account to create."
+          footer={<Button label="Continue" onPress={submitForm} />}
+        >
+          <FormikTextField
+            name="name"
+            label="Your name"
+            autoFocus
+            autoCapitalize="words"
+            autoComplete="given-name"
+            enterKeyHint="next"
+            validate={validatePersonName}
+            onSubmitEditing={submitForm}
+          />
+        </OnboardingStep>
+      )}
+    </Formik>
+  );
+}
