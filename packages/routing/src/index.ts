@@ -1,0 +1,13 @@
+export { clipGraph } from './graph/clipGraph';
+export type { Graph } from './graph/graph';
+export { createGraphBuilder, type GraphBuilder } from './graph/graphBuilder';
+export { GRAPH_FORMAT_VERSION, GraphFormatError, loadGraph } from './graph/graphFormat';
+export { PlanningError } from './planningError';
+export { planRoute } from './planRoute';
+export { estimateRideMinutes } from './route/rideTime';
+export type { Access } from './rules/access';
+export type { WayCategory } from './rules/categories';
+export { classifyNode, type NodeClass } from './rules/classifyNode';
+export { classifyWay, type WayClass } from './rules/classifyWay';
+export type { Tags } from './rules/tags';
+export { MAX_SNAP_DISTANCE_M } from './search/snapping';
