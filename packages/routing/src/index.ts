@@ -2,6 +2,7 @@ export { clipGraph } from './graph/clipGraph';
 export type { Graph } from './graph/graph';
 export { createGraphBuilder, type GraphBuilder } from './graph/graphBuilder';
 export { GRAPH_FORMAT_VERSION, GraphFormatError, loadGraph } from './graph/graphFormat';
+export { planLoops } from './planLoops';
 export { PlanningError } from './planningError';
 export { planRoute } from './planRoute';
 export { estimateRideMinutes } from './route/rideTime';
