@@ -13,45 +13,55 @@ import { historySlice } from './historySlice';
 import { outboxSlice } from './outboxSlice';
 import { createPersistConfig } from './persistConfig';
 import { profileSlice } from './profileSlice';
-import { mergeContacts, mergeRideKey, mergeSummaries } from './reconcilers';
+import {
+  keepStored,
+  mergeContacts,
+  mergeRideKey,
+  mergeSummaries,
+  type RideKeyState,
+} from './reconcilers';
 import { recordingSlice } from './recordingSlice';
 import { routesSlice } from './routesSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
-/** Returns every persisted key to its initial state. */
-export const resetPersistedState = createAction('store/resetPersistedState');
+/** Returns every persisted slice except the outbox to its initial state. */
+export const resetRiderData = createAction('store/resetRiderData');
+
+function makeResettable<State>(reducer: Reducer<State>): Reducer<State> {
+  return (state, action) => reducer(resetRiderData.match(action) ? undefined : state, action);
+}
 
 /** Use `createPersistence`, which also loads and writes the store. */
 export function createStore(storage: KeyValueStorage) {
   function persistKey<State>(
     key: PersistedKey,
     reducer: Reducer<State>,
-    stateReconciler: (stored: State, current: State) => State = (stored) => stored,
+    stateReconciler: (stored: State, current: State) => State,
   ) {
-    return persistReducer<State, UnknownAction>(
-      { ...createPersistConfig(key, storage), stateReconciler },
-      (state, action) => reducer(resetPersistedState.match(action) ? undefined : state, action),
-    );
+    const config = { ...createPersistConfig(key, storage), stateReconciler };
+    return persistReducer<State, UnknownAction>(config, reducer);
   }
 
   // One key, so that a point, an alarm or an ended ride is written together with its cause.
-  const rideReducer = combineReducers({
-    recording: recordingSlice.reducer,
+  const rideReducer: Reducer<RideKeyState> = combineReducers({
+    recording: makeResettable(recordingSlice.reducer),
     outbox: outboxSlice.reducer,
   });
 
+  const reducer = combineReducers({
+    profile: persistKey('profile', makeResettable(profileSlice.reducer), keepStored),
+    contacts: persistKey('contacts', makeResettable(contactsSlice.reducer), mergeContacts),
+    settings: persistKey('settings', makeResettable(settingsSlice.reducer), keepStored),
+    routes: persistKey('routes', makeResettable(routesSlice.reducer), mergeSummaries),
+    history: persistKey('history', makeResettable(historySlice.reducer), mergeSummaries),
+    ride: persistKey('ride', rideReducer, mergeRideKey),
+    device: deviceSlice.reducer,
+    session: sessionSlice.reducer,
+  });
+
   return configureStore({
-    reducer: {
-      profile: persistKey('profile', profileSlice.reducer),
-      contacts: persistKey('contacts', contactsSlice.reducer, mergeContacts),
-      settings: persistKey('settings', settingsSlice.reducer),
-      routes: persistKey('routes', routesSlice.reducer, mergeSummaries),
-      history: persistKey('history', historySlice.reducer, mergeSummaries),
-      ride: persistKey('ride', rideReducer, mergeRideKey),
-      device: deviceSlice.reducer,
-      session: sessionSlice.reducer,
-    },
+    reducer,
     // Both checks walk the whole state, including the route, on every fix.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false, thunk: false }),

@@ -1,5 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { RideSummary } from '../types/models';
+import { insertNewestFirst } from './insertNewestFirst';
 
 export interface HistoryState {
   /** Newest first. */
@@ -12,13 +13,10 @@ export const historySlice = createSlice({
   name: 'history',
   initialState,
   reducers: {
-    /** Does nothing if a summary with the same id exists. */
+    /** Replaces a summary with the same id. */
     addRideSummary(state, { payload }: PayloadAction<RideSummary>) {
-      // Searching the draft would create a proxy for every summary.
       const { items } = original(state) ?? state;
-      if (items.some(({ id }) => id === payload.id)) return;
-      const newerCount = items.filter(({ startedAt }) => startedAt > payload.startedAt).length;
-      state.items = [...items.slice(0, newerCount), payload, ...items.slice(newerCount)];
+      state.items = insertNewestFirst(items, payload, ({ startedAt }) => startedAt);
     },
     removeRideSummary(state, { payload }: PayloadAction<string>) {
       state.items = state.items.filter(({ id }) => id !== payload);

@@ -24,7 +24,7 @@ export interface RideUpload {
   summary: RideSummary | null;
 }
 
-export type AlarmDetails = Omit<AlarmRequest, 'riderName' | 'timeZone' | 'contacts'>;
+export type AlarmDetails = Pick<AlarmRequest, 'alarmId' | 'reason' | 'triggeredAt'>;
 
 /** The active ride's alarm, from when it is raised until it is cancelled. */
 export interface OpenAlarm {

@@ -12,8 +12,16 @@ export interface RideKeyState {
   outbox: OutboxState;
 }
 
-export function mergeSummaries<State extends { items: unknown[] }>(stored: State, current: State) {
-  return { ...current, items: [...current.items, ...stored.items] };
+export function keepStored<State>(stored: State): State {
+  return stored;
+}
+
+export function mergeSummaries<Item extends { id: string }>(
+  stored: { items: Item[] },
+  current: { items: Item[] },
+) {
+  const currentIds = new Set(current.items.map(({ id }) => id));
+  return { items: [...current.items, ...stored.items.filter(({ id }) => !currentIds.has(id))] };
 }
 
 export function mergeContacts(stored: ContactsState, current: ContactsState): ContactsState {
@@ -26,6 +34,10 @@ export function mergeRideKey(stored: RideKeyState, current: RideKeyState): RideK
     recording: {
       ...stored.recording,
       pendingPoints: [...stored.recording.pendingPoints, ...current.recording.pendingPoints],
+      pendingSummaries: [
+        ...stored.recording.pendingSummaries,
+        ...current.recording.pendingSummaries,
+      ],
     },
     outbox: {
       uploads: [...stored.outbox.uploads, ...current.outbox.uploads],

@@ -1,6 +1,7 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { PersistedRide } from '../lib/ride/state';
 import type { IndexedPoint } from '../lib/storage/trackTable';
+import type { RideSummary } from '../types/models';
 
 export interface RideIdentity {
   id: string;
@@ -18,9 +19,16 @@ export interface RecordingState {
   ride: PersistedRide | null;
   /** Accepted points that SQLite does not hold yet, oldest first. They may outlast their ride. */
   pendingPoints: PendingPoint[];
+  /** Summaries of ended rides that the history key does not hold yet. */
+  pendingSummaries: RideSummary[];
 }
 
-const initialState: RecordingState = { identity: null, ride: null, pendingPoints: [] };
+const initialState: RecordingState = {
+  identity: null,
+  ride: null,
+  pendingPoints: [],
+  pendingSummaries: [],
+};
 
 export const recordingSlice = createSlice({
   name: 'recording',
@@ -42,12 +50,21 @@ export const recordingSlice = createSlice({
         ({ rideId, index }) => rideId !== payload.rideId || index > payload.lastIndex,
       );
     },
-    clearActiveRide(state) {
+    finishRecording(state, { payload }: PayloadAction<RideSummary>) {
       state.identity = null;
       state.ride = null;
+      state.pendingSummaries.push(payload);
+    },
+    removePendingSummary(state, { payload }: PayloadAction<string>) {
+      state.pendingSummaries = state.pendingSummaries.filter(({ id }) => id !== payload);
     },
   },
 });
 
-export const { setRideIdentity, updateRecording, removePendingPoints, clearActiveRide } =
-  recordingSlice.actions;
+export const {
+  setRideIdentity,
+  updateRecording,
+  removePendingPoints,
+  finishRecording,
+  removePendingSummary,
+} = recordingSlice.actions;

@@ -8,6 +8,8 @@ export interface AlarmRecipient {
   contact: Contact;
   /** Null until the server reports a delivery for this contact. */
   status: DeliveryStatus | null;
+  /** Server time of the last change of `status`. */
+  updatedAt: string | null;
 }
 
 export interface AlarmStatus {
@@ -20,6 +22,7 @@ export const selectActiveRide = (state: RootState) => state.ride.recording.ride;
 export const selectRideIdentity = (state: RootState) => state.ride.recording.identity;
 export const selectActiveRideId = (state: RootState) => selectRideIdentity(state)?.id ?? null;
 export const selectPendingPoints = (state: RootState) => state.ride.recording.pendingPoints;
+export const selectPendingSummaries = (state: RootState) => state.ride.recording.pendingSummaries;
 
 export function selectActiveUpload(state: RootState) {
   const rideId = selectActiveRideId(state);
@@ -62,10 +65,14 @@ export const selectAlarmStatus = createSelector(
     );
     const recipients = contacts
       .filter(({ getsAlarm }) => getsAlarm)
-      .map((contact) => ({
-        contact,
-        status: alarmDeliveries.find(({ contactId }) => contactId === contact.id)?.status ?? null,
-      }));
+      .map((contact) => {
+        const delivery = alarmDeliveries.find(({ contactId }) => contactId === contact.id);
+        return {
+          contact,
+          status: delivery?.status ?? null,
+          updatedAt: delivery?.updatedAt ?? null,
+        };
+      });
     const isDelivered = recipients.some(
       ({ status }) => status === 'sent' || status === 'acknowledged',
     );

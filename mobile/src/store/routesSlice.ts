@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { RouteSummary } from '../types/models';
+import { insertNewestFirst } from './insertNewestFirst';
 
 export const MAX_ROUTE_NAME_LENGTH = 60;
 
@@ -14,8 +15,9 @@ export const routesSlice = createSlice({
   name: 'routes',
   initialState,
   reducers: {
-    addRouteSummary({ items }, { payload }: PayloadAction<RouteSummary>) {
-      items.unshift(payload);
+    addRouteSummary(state, { payload }: PayloadAction<RouteSummary>) {
+      const { items } = original(state) ?? state;
+      state.items = insertNewestFirst(items, payload, ({ createdAt }) => createdAt);
     },
     setRouteName({ items }, { payload }: PayloadAction<{ id: string; name: string }>) {
       const summary = items.find(({ id }) => id === payload.id);

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ActiveRoute } from '../lib/ride/state';
-import { clearActiveRide } from './recordingSlice';
+import { finishRecording } from './recordingSlice';
 
 /** `connecting` lasts until the first upload of this process succeeds or fails. */
 export type SyncStatus = 'connecting' | 'live' | 'offline';
@@ -32,7 +32,7 @@ export const sessionSlice = createSlice({
       state.syncStatus = payload;
     },
   },
-  extraReducers: (builder) => builder.addCase(clearActiveRide, () => initialState),
+  extraReducers: (builder) => builder.addCase(finishRecording, () => initialState),
 });
 
 export const { setResumePromptPending, setActiveRoute, setSyncStatus } = sessionSlice.actions;

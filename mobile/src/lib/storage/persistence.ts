@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { getStoredState, persistStore, REHYDRATE, type PersistedState } from 'redux-persist';
 import { selectContacts } from '../../store/contactsSlice';
 import { createStore, type AppStore } from '../../store/createStore';
@@ -25,6 +26,8 @@ export interface Persistence {
   loaded: Promise<void>;
   /** Writes every changed key. Never rejects: a failure shows in the key's storage status. */
   flush(): Promise<void>;
+  /** Flushes; if `key` could not be written, dispatches `rollback` and rejects. */
+  flushOrRollBack(key: PersistedKey, rollback: UnknownAction): Promise<void>;
   /** Repeats the read of `key` if it has failed. Never rejects. */
   reloadKey(key: PersistedKey): Promise<void>;
   reportStatus(area: StorageArea, status: StorageStatus): void;
@@ -94,6 +97,14 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     return lastFlush;
   }
 
+  async function flushOrRollBack(key: PersistedKey, rollback: UnknownAction): Promise<void> {
+    await flush();
+    const status = selectAreaStatus(store.getState(), key);
+    if (status === 'ok') return;
+    store.dispatch(rollback);
+    throw new Error(`Key ${key} was not written; its status is ${status}.`);
+  }
+
   async function reloadKey(key: PersistedKey): Promise<void> {
     const hasReadFailed = () => selectAreaStatus(store.getState(), key) === 'readFailed';
     if (!hasReadFailed()) return;
@@ -119,5 +130,13 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
   ];
   subscribeToChanges(store, screenSelectors, () => void flush());
 
-  return { store, loaded, flush, reloadKey, reportStatus, close: () => void (isClosed = true) };
+  return {
+    store,
+    loaded,
+    flush,
+    flushOrRollBack,
+    reloadKey,
+    reportStatus,
+    close: () => void (isClosed = true),
+  };
 }
