@@ -1,12 +1,14 @@
-import type { LatLon, TileAddress } from '@hoofway/core';
+import type { AreaEstimate, LatLon, RegionClip, TileAddress } from '@hoofway/core';
 import type { Graph } from '@hoofway/routing';
 import type { Unsubscribe } from '../../types/adapters';
-
-export type OfflineErrorCode = 'outsideCoverage' | 'serverUnreachable' | 'storageFailed';
+import type { OfflineErrorCode } from './offlineError';
 
 export interface AreaRequest {
-  name: string;
+  /** Null for an area around the stable. */
+  name: string | null;
   center: LatLon;
+  /** The server's estimate until the area is stored, then the measured size. */
+  sizeBytes: number;
 }
 
 /** A complete set of tiles and graphs on the phone. */
@@ -14,33 +16,25 @@ export interface OfflineArea extends AreaRequest {
   id: string;
   /** True for the region that ships in the app, which can be neither updated nor deleted. */
   isBundled: boolean;
-  sizeBytes: number;
-  /** ISO 8601 time of the OpenStreetMap data, or null when the extract states none. */
-  extractTimestamp: string | null;
+  clips: RegionClip[];
 }
 
 /** A first download, or an update when `id` is also the id of an `OfflineArea`. */
 export interface AreaDownload extends AreaRequest {
   id: string;
-  estimatedSizeBytes: number;
   /** 0 to 1. */
   progress: number;
-  /** Non-null while the download is stopped. It resumes on reconnection and at launch. */
+  /** Non-null while the download is stopped. */
   errorCode: OfflineErrorCode | null;
 }
 
 export interface OfflineMapsState {
-  /** `loading` lasts until the catalog is read and the bundled region is unpacked. */
+  /** `loading` lasts until the stored areas are listed and the bundled region is unpacked. */
   status: 'loading' | 'ready' | 'failed';
   areas: OfflineArea[];
   downloads: AreaDownload[];
   /** Increases whenever tiles are added or removed, so that a map view can reload them. */
   tileRevision: number;
-}
-
-export interface AreaEstimate {
-  sizeBytes: number;
-  extractTimestamp: string | null;
 }
 
 export interface OfflineMaps {
@@ -55,14 +49,12 @@ export interface OfflineMaps {
   readTile(tile: TileAddress): Promise<Uint8Array | null>;
   /** The stored graph that best covers all of `points`, or null. Never rejects. */
   findGraph(points: readonly LatLon[]): Promise<Graph | null>;
-  /** True when a stored area has `point` well inside it. */
-  isCovered(point: LatLon): boolean;
   /** Rejects with `OfflineError`. */
   estimateArea(center: LatLon): Promise<AreaEstimate>;
-  /** Resolves once the download is queued; rejects with `OfflineError`. */
+  /** Resolves once the download is stored and queued. */
   downloadArea(request: AreaRequest): Promise<void>;
   /** Downloads a stored area again. The stored data stays in use until the new data is complete. */
-  updateArea(areaId: string): Promise<void>;
+  updateArea(area: OfflineArea): Promise<void>;
   cancelDownload(areaId: string): Promise<void>;
   deleteArea(areaId: string): Promise<void>;
   /** Repeats a failed load and every stopped download. */
