@@ -1,0 +1,30 @@
+import { getBounds, padBounds, type Bounds, type LatLon } from '@hoofway/core';
+
+/** Extracts keep whole ways, so a few, such as motorways, end far beyond the cut. */
+const OUTLIER_FRACTION = 0.002;
+/** A header may state a far larger box than the data fills, up to the whole planet. */
+const MAX_EMPTY_MARGIN_M = 2_000;
+
+function getTrimmedRange(values: number[]): [number, number] {
+  const sorted = Float64Array.from(values).sort();
+  const outlierCount = Math.floor(sorted.length * OUTLIER_FRACTION);
+  return [sorted[outlierCount], sorted[sorted.length - 1 - outlierCount]];
+}
+
+/**
+ * The box that an extract was cut to: `headerBounds` as far as it holds data, or else an estimate
+ * from `highwayEnds`, the end points of its highways, which must not be empty.
+ */
+export function getExtractBounds(headerBounds: Bounds | null, highwayEnds: LatLon[]): Bounds {
+  if (headerBounds) {
+    const dataBounds = padBounds(getBounds(highwayEnds), MAX_EMPTY_MARGIN_M);
+    const minLat = Math.max(headerBounds.minLat, dataBounds.minLat);
+    const minLon = Math.max(headerBounds.minLon, dataBounds.minLon);
+    const maxLat = Math.min(headerBounds.maxLat, dataBounds.maxLat);
+    const maxLon = Math.min(headerBounds.maxLon, dataBounds.maxLon);
+    if (minLat < maxLat && minLon < maxLon) return { minLat, minLon, maxLat, maxLon };
+  }
+  const [minLat, maxLat] = getTrimmedRange(highwayEnds.map(({ lat }) => lat));
+  const [minLon, maxLon] = getTrimmedRange(highwayEnds.map(({ lon }) => lon));
+  return { minLat, minLon, maxLat, maxLon };
+}

@@ -1,0 +1,12 @@
+export { importRegion, type ImportOptions } from './importer/importRegion';
+export type { OsmNode, OsmRelation, OsmWay, Tags } from './osm/osmTypes';
+export { readOsmPbf } from './osm/readOsmPbf';
+export { loadPlaceRecords, loadSettlements } from './places/placeRecord';
+export { createPlaceSearch, type PlaceSearch } from './places/placeSearch';
+export { createSettlementLocator, type Settlement } from './places/settlements';
+export { RegionError } from './regionError';
+export { findRegionsAt } from './store/findRegions';
+export type { Region } from './store/manifest';
+export { listRegions, loadRegionGraph, openRegion, readRegionFile } from './store/readRegion';
+export { clipRegion } from './offline/clipRegion';
+export * as pbfFields from './osm/pbfFields';

@@ -1,0 +1,23 @@
+/** True if at most one insertion, deletion, substitution or adjacent swap turns one into the other. */
+export function isWithinOneEdit(first: string, second: string): boolean {
+  if (Math.abs(first.length - second.length) > 1) return false;
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) index++;
+  const areTailsEqual = (firstSkip: number, secondSkip: number) =>
+    first.slice(index + firstSkip) === second.slice(index + secondSkip);
+  const isSwap = first[index] === second[index + 1] && first[index + 1] === second[index];
+  return (
+    areTailsEqual(1, 1) ||
+    areTailsEqual(1, 0) ||
+    areTailsEqual(0, 1) ||
+    (isSwap && areTailsEqual(2, 2))
+  );
+}
+
+/** Every string that differs from `text` by swapping two adjacent characters. */
+export function getTranspositions(text: string): string[] {
+  return Array.from(
+    { length: text.length - 1 },
+    (_, index) => text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2),
+  );
+}

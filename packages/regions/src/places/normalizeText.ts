@@ -1,0 +1,43 @@
+/** Letters that Unicode decomposition leaves alone, with their usual ASCII spelling. */
+const ASCII_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+const DIGRAPHS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+const ABBREVIATIONS: Record<string, string> = { rd: 'road', ln: 'lane', sankt: 'st', saint: 'st' };
+
+function replaceLetters(text: string, replacements: Record<string, string>): string {
+  return text.replace(/\P{ASCII}/gu, (letter) => replacements[letter] ?? letter);
+}
+
+/** Lower-case words of `text` without accents or punctuation: "Église-Saint-Loup" has three. */
+export function splitWords(text: string): string[] {
+  return replaceLetters(text.toLowerCase().normalize('NFKD'), ASCII_LETTERS)
+    .replace(/[\p{M}'’]/gu, '')
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter((word) => word !== '');
+}
+
+/** `text` without case, accents, punctuation or spaces: "LE15 6AA" gives "le156aa". */
+export function getCompactKey(text: string): string {
+  return splitWords(text).join('');
+}
+
+/**
+ * The words of `text`, once for each distinct way to write it: "Mötzingen" gives "motzingen" and
+ * "moetzingen", and "Mill Rd" gives "mill rd" and "mill road".
+ */
+export function getSpellings(text: string): string[][] {
+  const plainWords = splitWords(text);
+  const standardWords = splitWords(replaceLetters(text.toLowerCase().normalize(), DIGRAPHS)).map(
+    (word) => (Object.hasOwn(ABBREVIATIONS, word) ? ABBREVIATIONS[word] : word),
+  );
+  return plainWords.join() === standardWords.join() ? [plainWords] : [plainWords, standardWords];
+}

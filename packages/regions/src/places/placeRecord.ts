@@ -1,0 +1,26 @@
+import type { Place } from '@hoofway/core';
+import type { Region } from '../store/manifest';
+import { readRegionFile } from '../store/readRegion';
+import type { Settlement } from './settlements';
+
+/** A place as stored in a region. */
+export interface PlaceRecord extends Place {
+  /** The names by which it is found. */
+  searchNames: string[];
+  /** Settlements that a query may add to tell it from its namesakes. */
+  context: string[];
+  /** Ranks equally good matches, from 0 (a hamlet's lane) to 1 (a city). */
+  importance: number;
+}
+
+export function encodeRecords(records: PlaceRecord[] | Settlement[]): Uint8Array {
+  return new TextEncoder().encode(JSON.stringify(records));
+}
+
+export function loadPlaceRecords(region: Region): PlaceRecord[] {
+  return JSON.parse(new TextDecoder().decode(readRegionFile(region, 'places')));
+}
+
+export function loadSettlements(region: Region): Settlement[] {
+  return JSON.parse(new TextDecoder().decode(readRegionFile(region, 'settlements')));
+}
