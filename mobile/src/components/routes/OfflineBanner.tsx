@@ -1,0 +1,11 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Banner } from '../common/Banner';
+
+export function OfflineBanner() {
+  return (
+    <Banner
+      icon={WifiOff}
+      message="You're offline. Saved routes still work; planning needs a connection."
+    />
+  );
+}

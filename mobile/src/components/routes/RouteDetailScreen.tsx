@@ -1,0 +1,100 @@
+import { format } from 'date-fns/format';
+import { useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Play from 'lucide-react-native/icons/play';
+import RouteIcon from 'lucide-react-native/icons/route';
+import { useCallback, useState } from 'react';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useAsyncData } from '../../hooks/useAsyncData';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useStartRide } from '../../hooks/useStartRide';
+import { selectStable } from '../../store/profileSlice';
+import { selectRouteSummary } from '../../store/routesSlice';
+import type { RouteSummary } from '../../types/models';
+import { navigateBack } from '../../utils/navigation';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
+import { MissingItemScreen } from '../common/MissingItemScreen';
+import { FiguresSkeleton } from '../map/FiguresSkeleton';
+import { MapScreenLayout } from '../map/MapScreenLayout';
+import { createEndpointMarkers } from '../map/markers';
+import { PanelHeading } from '../map/PanelHeading';
+import { createHazardMarkers } from './hazardMarkers';
+import { RouteFigures } from './RouteFigures';
+import { RouteOptionsSheet } from './RouteOptionsSheet';
+
+function RouteDetail({ summary }: { summary: RouteSummary }) {
+  const { id, name, createdAt, unpavedPct } = summary;
+  const { routes } = useRuntime();
+  const stable = useAppSelector(selectStable);
+  const { result, retry } = useAsyncData(useCallback(() => routes.loadRoute(id), [routes, id]));
+  const route = result.status === 'loaded' ? result.data : null;
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const { startRide, startRideSheet } = useStartRide();
+
+  return (
+    <MapScreenLayout
+      map={{
+        focus: route && { type: 'fit', points: route.points },
+        route: route?.points,
+        stable,
+        markers: route
+          ? [...createHazardMarkers(route), ...createEndpointMarkers(route.points)]
+          : [],
+      }}
+      toolbar={
+        <>
+          <IconButton label="Back" icon={ChevronLeft} variant="dark" onPress={navigateBack} />
+          <IconButton
+            label="Options"
+            icon={Ellipsis}
+            variant="dark"
+            onPress={() => setAreOptionsOpen(true)}
+          />
+        </>
+      }
+      footer={
+        <Button
+          label="Start ride"
+          icon={Play}
+          disabled={!route}
+          onPress={() => route && startRide({ type: 'route', route, routeId: id, routeName: name })}
+        />
+      }
+    >
+      <PanelHeading title={name} subtitle={`Saved ${format(createdAt, 'd MMMM yyyy')}`} />
+      {result.status === 'loading' && <FiguresSkeleton label="Loading the route" />}
+      {result.status === 'failed' && (
+        <Banner
+          tone="error"
+          message="The route couldn't be read from this phone. It has not been deleted."
+          action={{ label: 'Try again', onPress: retry }}
+        />
+      )}
+      {route && <RouteFigures route={route} />}
+      {unpavedPct === null && (
+        <Banner message="Followed as drawn. Its surface, and whether horses may use it, have not been checked." />
+      )}
+      {areOptionsOpen && (
+        <RouteOptionsSheet
+          summary={summary}
+          onDeleted={navigateBack}
+          onClose={() => setAreOptionsOpen(false)}
+        />
+      )}
+      {startRideSheet}
+    </MapScreenLayout>
+  );
+}
+
+export function RouteDetailScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const storedSummary = useAppSelector((state) => selectRouteSummary(state, id));
+  // A deletion removes the summary before it succeeds or fails; the screen must outlast it.
+  const [initialSummary] = useState(storedSummary);
+  const summary = storedSummary ?? initialSummary;
+  if (!summary) return <MissingItemScreen icon={RouteIcon} itemName="Route" />;
+  return <RouteDetail summary={summary} />;
+}

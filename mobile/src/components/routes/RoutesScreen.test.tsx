@@ -1,0 +1,125 @@
+import { act, screen } from '@testing-library/react-native';
+import { selectFollowedRoute } from '../../store/rideSelectors';
+import { renderApp } from '../../testing/renderApp';
+import { fillField, getHeading, pressButton } from '../../testing/userActions';
+import { createRoute } from './testing/createRoute';
+
+const ROUTE = createRoute();
+const GPX = `<gpx><trk><name>Heath</name><trkseg>
+  <trkpt lat="48.6" lon="8.85"/><trkpt lat="48.61" lon="8.85"/>
+</trkseg></trk></gpx>`;
+
+function renderRoutes() {
+  return renderApp({
+    url: '/routes',
+    prepare: ({ runtime }) => runtime.routes.saveRoute('Mill ride', ROUTE),
+  });
+}
+
+async function selectOption(app, name: string) {
+  await pressButton(app, 'Options for Mill ride');
+  await pressButton(app, name);
+}
+
+async function importFile(text: string) {
+  const app = await renderApp({ url: '/routes' });
+  app.device.filePicker.queueFile('file.gpx', new TextEncoder().encode(text));
+  await pressButton(app, 'Import GPX');
+}
+
+describe('list', () => {
+  test('the empty state leads to the planner', async () => {
+    await pressButton(await renderApp({ url: '/routes' }), 'Plan your first route');
+    expect(getHeading('Where do you start?')).toBeOnTheScreen();
+  });
+
+  test('a row has name, date, distance and time', async () => {
+    await renderRoutes();
+    expect(
+      screen.getByRole('button', { name: /^Mill ride, [89] May 2026, 3.2 km, 25 min$/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('offline, a strip says that saved routes still work', async () => {
+    const app = await renderRoutes();
+    act(() => app.device.network.setOnline(false));
+    expect(screen.getByRole('alert')).toHaveTextContent(/Saved routes still work/);
+  });
+
+  test('Rename changes the row', async () => {
+    const app = await renderRoutes();
+    await selectOption(app, 'Rename');
+    await fillField(app, 'Route name', 'River ride');
+    await pressButton(app, 'Save name');
+    expect(screen.getByRole('button', { name: /^River ride/ })).toBeOnTheScreen();
+  });
+
+  test('a deleted route stays gone after a restart', async () => {
+    const app = await renderRoutes();
+    await selectOption(app, 'Delete');
+    await pressButton(app, 'Delete route');
+    expect(getHeading('No routes yet')).toBeOnTheScreen();
+    await app.relaunch();
+    await pressButton(app, 'Routes', 'tab');
+    expect(getHeading('No routes yet')).toBeOnTheScreen();
+  });
+
+  test('Start ride follows the route', async () => {
+    const app = await renderRoutes();
+    await selectOption(app, 'Start ride');
+    expect(selectFollowedRoute(app.runtime.store.getState()).distanceM).toBe(ROUTE.distanceM);
+  });
+});
+
+describe('GPX', () => {
+  test('an export goes to the share sheet', async () => {
+    const app = await renderRoutes();
+    await selectOption(app, 'Export as GPX');
+    expect(JSON.stringify(app.device.outputs.getEntries('shareFile'))).toContain(
+      '<name>Mill ride</name>',
+    );
+  });
+
+  test('an import opens as a route without an unpaved share', async () => {
+    await importFile(GPX);
+    expect(getHeading('Heath')).toBeOnTheScreen();
+    expect(screen.getByText(/Followed as drawn/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Unpaved/)).toBeNull();
+  });
+
+  test('a file that is not GPX gets a message and saves nothing', async () => {
+    await importFile('<html></html>');
+    expect(screen.getByRole('alert')).toHaveTextContent(/GPX/);
+    expect(getHeading('No routes yet')).toBeOnTheScreen();
+  });
+});
+
+describe('detail', () => {
+  test('shows the line and the figures', async () => {
+    await pressButton(await renderRoutes(), /^Mill ride/);
+    expect(screen.getByTestId('map-line-route').props.points).toHaveLength(ROUTE.points.length);
+    expect(screen.getByLabelText('Unpaved: 86 %')).toBeOnTheScreen();
+  });
+
+  test('a failed read can be repeated', async () => {
+    const app = await renderRoutes();
+    const restoreReads = app.device.disk.failReads('sqlite');
+    await pressButton(app, /^Mill ride/);
+    expect(screen.getByRole('button', { name: 'Start ride' })).toBeDisabled();
+    restoreReads();
+    await pressButton(app, 'Try again');
+    expect(screen.getByRole('button', { name: 'Start ride' })).toBeEnabled();
+  });
+
+  test('deleting returns to the list', async () => {
+    const app = await renderRoutes();
+    for (const name of [/^Mill ride/, 'Options', 'Delete', 'Delete route'])
+      await pressButton(app, name);
+    expect(getHeading('No routes yet')).toBeOnTheScreen();
+  });
+
+  test('an unknown id says that the route is gone', async () => {
+    await renderApp({ url: '/routes/unknown' });
+    expect(getHeading('Route deleted')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
+import RouteIcon from 'lucide-react-native/icons/route';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRuntime } from '../../hooks/useRuntime';
+import { GpxError } from '../../lib/gpx/gpxError';
+import { importGpxRoute } from '../../lib/gpx/importRoute';
+import { selectIsOnline } from '../../store/deviceSlice';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { IconButton } from '../common/IconButton';
+import { Screen } from '../common/Screen';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { OfflineBanner } from './OfflineBanner';
+import { SavedRouteList } from './SavedRouteList';
+
+const IMPORT_FAILURE_MESSAGE =
+  "The file couldn't be imported. Check that your phone has free space, and try again.";
+
+function openPlanner() {
+  router.push('/planner');
+}
+
+export function RoutesScreen() {
+  const { routes } = useRuntime();
+  const { filePicker } = useAdapters();
+  const isOnline = useAppSelector(selectIsOnline);
+
+  const gpxImport = useAsyncAction(async () => {
+    const file = await filePicker.pickFile();
+    if (!file) return;
+    const { name, route } = await importGpxRoute(file);
+    const { id } = await routes.saveRoute(name, route);
+    router.push(`/routes/${id}`);
+  });
+
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        label="Import GPX"
+        icon={FileUp}
+        variant="secondary"
+        size="small"
+        isBusy={gpxImport.isPending}
+        onPress={gpxImport.run}
+      />
+      <IconButton label="Plan route" icon={Plus} variant="primary" onPress={openPlanner} />
+    </View>
+  );
+  const banners = (
+    <View style={styles.banners}>
+      {!isOnline && <OfflineBanner />}
+      {gpxImport.hasFailed && (
+        <Banner
+          tone="error"
+          message={
+            gpxImport.error instanceof GpxError ? gpxImport.error.message : IMPORT_FAILURE_MESSAGE
+          }
+        />
+      )}
+    </View>
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title="Routes" trailing={actions} />}
+      isScrollable={false}
+      hasTabBar
+    >
+      <SavedRouteList
+        header={!isOnline || gpxImport.hasFailed ? banners : null}
+        emptyState={
+          <EmptyState
+            icon={RouteIcon}
+            title="No routes yet"
+            message="Plan a ride on quiet tracks, or import a GPX file, and it will wait for you here."
+            action={{ label: 'Plan your first route', onPress: openPlanner }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  banners: { gap: spacing.sm },
+});
