@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   'flatbush',
   'flatqueue',
   'suncalc',
+  '@exodus/bytes',
+  'htmlparser2',
 ];
 
 module.exports = {

@@ -5,6 +5,7 @@ import {
   getLengthM,
   getOutgoingBearingDeg,
   getPointAt,
+  getTurnAngleAt,
 } from '../polyline';
 import type { ActiveRoute, MeasuredRoute, RouteProgress } from '../state';
 import { createTurnInstruction } from './geometryTurns';
@@ -22,6 +23,7 @@ const WAYPOINT_REACHED_M = 30;
 const SAME_WAY_M = 3;
 const SAME_DIRECTION_DEG = 30;
 const JUNCTION_RADIUS_M = 15;
+const MAX_START_OFFSET_M = 30;
 
 /** Where the rider left the planned route, as a distance along `route`. */
 export function getDepartureM(route: MeasuredRoute, progress: RouteProgress): number {
@@ -59,6 +61,28 @@ export function getRejoinTargetM(
   nearestM: number,
 ): number {
   return Math.min(nearestM + TARGET_LEAD_M, getRejoinLimitM(route, progress));
+}
+
+function shiftIndex<Item extends { atIndex: number }>(item: Item, offset: number): Item {
+  return { ...item, atIndex: item.atIndex + offset };
+}
+
+/** A found route starts on the nearest way, which may be out of sight; this leads the rider to it. */
+export function prependPosition(route: ActiveRoute, { lat, lon }: LatLon): ActiveRoute {
+  if (getDistanceM({ lat, lon }, route.points[0]) <= MAX_START_OFFSET_M) return route;
+  const points = [{ lat, lon }, ...route.points];
+  const line = { points, distancesM: getCumulativeDistancesM(points) };
+  const wayM = line.distancesM[1];
+  const isAtEnd = wayM > getLengthM(line) - JUNCTION_RADIUS_M;
+  return {
+    ...route,
+    points,
+    instructions: [
+      ...(isAtEnd ? [] : [createTurnInstruction(1, getTurnAngleAt(line, wayM))]),
+      ...route.instructions.map((item) => shiftIndex(item, 1)),
+    ],
+    hazards: route.hazards.map((item) => shiftIndex(item, 1)),
+  };
 }
 
 /** Removes the end of `points` where it reaches `targetM` backwards along the route. */
@@ -101,10 +125,6 @@ export function spliceRoute(
   const offset = head.length - firstIndex;
   const isAhead = (index: number, marginM: number) =>
     route.distancesM[index] >= rejoinM + marginM || index === route.points.length - 1;
-  const shiftIndex = <Item extends { atIndex: number }>(item: Item) => ({
-    ...item,
-    atIndex: item.atIndex + offset,
-  });
 
   // The route's own instruction at the junction holds only for its own direction of approach.
   const isAtEnd = rejoinM > getLengthM(route) - JUNCTION_RADIUS_M;
@@ -124,11 +144,13 @@ export function spliceRoute(
       ...junctionInstructions,
       ...route.instructions
         .filter(({ atIndex }) => atIndex >= firstIndex && isAhead(atIndex, instructionMarginM))
-        .map(shiftIndex),
+        .map((item) => shiftIndex(item, offset)),
     ],
     hazards: [
       ...connector.hazards.filter(({ atIndex }) => atIndex <= lastIndex),
-      ...route.hazards.filter(({ atIndex }) => isAhead(atIndex, 0)).map(shiftIndex),
+      ...route.hazards
+        .filter(({ atIndex }) => isAhead(atIndex, 0))
+        .map((item) => shiftIndex(item, offset)),
     ],
     waypointIndexes: route.waypointIndexes
       .filter((index) => isAhead(index, 0))

@@ -26,6 +26,7 @@ import {
   getDepartureM,
   getRejoinLimitM,
   getRejoinTargetM,
+  prependPosition,
   spliceRoute,
 } from './rejoin';
 import { createActiveRoute, setProgress } from './route';
@@ -132,7 +133,8 @@ export function applyFoundRoute(step: Step, requestId: number, found: PlannedRou
   if (!answer) return;
   const distance = formatSpokenDistance(found.distanceM, step.context.settings.units);
   const intro = answer.guidance.excursion ? 'New route.' : `Heading home, ${distance} to go.`;
-  followConnector(step, answer, createActiveRoute(found, requestId), intro);
+  const connector = prependPosition(createActiveRoute(found, requestId), answer.position);
+  followConnector(step, answer, connector, intro);
 }
 
 /** Returns false if the track does not lead to the route or towards the stable. */
