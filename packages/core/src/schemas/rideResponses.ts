@@ -21,6 +21,15 @@ export interface DeliveriesResponse {
   deliveries: Delivery[];
 }
 
+export interface RideResponse extends DeliveriesResponse {
+  /** Contacts of the request whose address receives no messages. */
+  unsubscribedContactIds: string[];
+}
+
+export interface TestMessageResponse {
+  status: 'queued' | 'unsubscribed';
+}
+
 export interface AlarmResponse extends DeliveriesResponse {
   /** For example "1.9 km west of Kuppingen"; null outside coverage. */
   locationDescription: string | null;
@@ -58,6 +67,11 @@ export interface LiveRide {
   alarmEnabled: boolean;
   inactivityMin: number | null;
   expectedReturnAt: string | null;
+  heartbeatTimeoutMin: number;
+  /** The watchdog has reported the phone as silent, and no request has arrived since. */
+  signalLost: boolean;
+  /** The watchdog has reported the rider as late, and the ride has not ended. */
+  lateReturn: boolean;
   pointCount: number;
   /** Changes whenever `GET /rides/:token/route` would answer differently. */
   routeVersion: number;

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { latLonSchema, latSchema, lonSchema, timestampSchema } from './common';
-import { contactSchema, MAX_CONTACT_COUNT, personNameSchema, phoneE164Schema } from './contacts';
+import {
+  contactSchema,
+  MAX_CONTACT_COUNT,
+  personNameSchema,
+  phoneE164Schema,
+  printableAsciiSchema,
+} from './contacts';
 
 export const MAX_BATCH_POINT_COUNT = 1_000;
 export const MAX_SHARED_ROUTE_POINT_COUNT = 5_000;
@@ -11,7 +17,7 @@ export type RideState = z.infer<typeof rideStateSchema>;
 export const trackPointSchema = latLonSchema.extend({ t: timestampSchema, acc: z.number().min(0) });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
-const alarmIdSchema = z.string().min(1).max(64);
+const alarmIdSchema = printableAsciiSchema.max(64);
 const timeZoneSchema = z.string().min(1).max(64);
 
 export const rideRequestSchema = z.object({
@@ -23,7 +29,7 @@ export const rideRequestSchema = z.object({
   endedAt: timestampSchema.optional(),
   riderPhoneE164: phoneE164Schema.optional(),
   /** Push token from `PushService.register()`. */
-  deviceToken: z.string().min(1).max(512).optional(),
+  deviceToken: printableAsciiSchema.max(512).optional(),
   units: z.enum(['km', 'mi']).optional(),
   inactivityMin: z.number().int().min(5).max(30).optional(),
   heartbeatTimeoutMin: z.number().int().min(1).max(240).optional(),

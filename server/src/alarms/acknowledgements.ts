@@ -1,0 +1,53 @@
+import type { ServerContext } from '../context';
+import type { Database } from '../database/database';
+import type { AlarmRow } from '../database/schema';
+import { HttpError } from '../http/httpError';
+import { findRide } from '../rides/rideStore';
+
+export async function acknowledgeAlarm(
+  { database, clock, pushSender, log }: ServerContext,
+  tokenHash: Buffer,
+  acknowledgementKey: string,
+): Promise<void> {
+  const delivery = await database
+    .selectFrom('deliveries')
+    .select(['id', 'messageKey as alarmId', 'contactName'])
+    .where('acknowledgementKey', '=', acknowledgementKey)
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!delivery) {
+    throw new HttpError(404, 'not_found', 'acknowledgementKey belongs to no alarm of this ride.');
+  }
+
+  const { numUpdatedRows } = await database
+    .updateTable('deliveries')
+    .set({ acknowledgedAt: new Date(clock.now()) })
+    .where('id', '=', delivery.id)
+    .where('acknowledgedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) return;
+
+  const pushToken = (await findRide(database, tokenHash))?.pushToken;
+  if (!pushSender || !pushToken) return;
+  // Not awaited: the phone also learns of the acknowledgement from its next upload.
+  const { alarmId, contactName } = delivery;
+  pushSender
+    .send(pushToken, { type: 'acknowledged', alarmId, contactName })
+    .catch((err) => log.warn({ err }, 'Push failed'));
+}
+
+export async function listAcknowledgedNames(
+  database: Database,
+  { tokenHash, alarmId }: AlarmRow,
+): Promise<string[]> {
+  const deliveries = await database
+    .selectFrom('deliveries')
+    .select('contactName')
+    .where('tokenHash', '=', tokenHash)
+    .where('messageType', '=', 'alarm')
+    .where('messageKey', '=', alarmId)
+    .where('acknowledgedAt', 'is not', null)
+    .orderBy('acknowledgedAt')
+    .execute();
+  return [...new Set(deliveries.map((delivery) => delivery.contactName))];
+}

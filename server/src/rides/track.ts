@@ -1,0 +1,64 @@
+import type { SharedRouteResponse, TrackPoint, TrackResponse } from '@hoofway/core';
+import type { Database } from '../database/database';
+import type { Ride } from '../database/schema';
+import { requireTombstone } from './rideAccess';
+import { convertToUtc } from './rideStore';
+
+export const TRACK_PAGE_POINT_COUNT = 2_000;
+
+export async function appendTrackPoints(
+  database: Database,
+  { tokenHash, pointCount }: Ride,
+  points: TrackPoint[],
+): Promise<void> {
+  if (points.length === 0) return;
+  await database
+    .insertInto('trackChunks')
+    .values({
+      tokenHash,
+      startIndex: pointCount,
+      endIndex: pointCount + points.length,
+      points: JSON.stringify(points.map(convertToUtc)),
+    })
+    .execute();
+}
+
+export async function readTrackPage(
+  database: Database,
+  tokenHash: Buffer,
+  fromIndex: number,
+): Promise<TrackResponse> {
+  const chunks = await database
+    .selectFrom('rides')
+    .leftJoin('trackChunks', (join) =>
+      join
+        .onRef('trackChunks.tokenHash', '=', 'rides.tokenHash')
+        .on('endIndex', '>', fromIndex)
+        .on('startIndex', '<', fromIndex + TRACK_PAGE_POINT_COUNT),
+    )
+    .select(['startIndex', 'points'])
+    .where('rides.tokenHash', '=', tokenHash)
+    .orderBy('endIndex')
+    .execute();
+  if (chunks.length === 0) await requireTombstone(database, tokenHash);
+
+  const offset = fromIndex - (chunks[0]?.startIndex ?? fromIndex);
+  const points = chunks
+    .flatMap((chunk) => chunk.points ?? [])
+    .slice(offset, offset + TRACK_PAGE_POINT_COUNT);
+  return { points, nextIndex: fromIndex + points.length };
+}
+
+export async function readSharedRoute(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<SharedRouteResponse> {
+  const route = await database
+    .selectFrom('rides')
+    .leftJoin('rideRoutes', 'rideRoutes.tokenHash', 'rides.tokenHash')
+    .select('points')
+    .where('rides.tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!route) await requireTombstone(database, tokenHash);
+  return { points: route?.points ?? [] };
+}
