@@ -17,9 +17,11 @@ export function createFakeLocation(conditions: LocationConditions) {
   const positionListeners = new Set<(fix: Fix) => void>();
   // The system keeps a registered task across launches.
   let isTracking = false;
+  let lastFix: Fix | undefined;
 
   /** Delivers one batch. Resolves when the task handler has settled. */
   async function emitFixes(fixes: Fix[]) {
+    lastFix = fixes.at(-1) ?? lastFix;
     if (!conditions.isLocationAllowed()) return;
     if (conditions.isForeground()) {
       fixes.forEach((fix) => positionListeners.forEach((listener) => listener(fix)));
@@ -55,7 +57,10 @@ export function createFakeLocation(conditions: LocationConditions) {
         isTracking = false;
       }),
       subscribeToTracking: (handler) => process.addSubscription(trackingHandlers, handler),
-      watchPosition: (listener) => process.addSubscription(positionListeners, listener),
+      watchPosition(listener) {
+        if (lastFix && conditions.isLocationAllowed()) listener(lastFix);
+        return process.addSubscription(positionListeners, listener);
+      },
     }),
   };
 }
