@@ -52,14 +52,27 @@ export function isTileCovered(tile: TileAddress, coverage: readonly { bounds: Bo
   );
 }
 
+/** The first and last tile of `bounds` at each zoom from MIN_TILE_ZOOM to `maxZoom`. */
+function listTileRanges(bounds: Bounds, maxZoom: number) {
+  return Array.from({ length: maxZoom - MIN_TILE_ZOOM + 1 }, (_, index) => ({
+    first: getTileAt({ lat: bounds.maxLat, lon: bounds.minLon }, MIN_TILE_ZOOM + index),
+    last: getTileAt({ lat: bounds.minLat, lon: bounds.maxLon }, MIN_TILE_ZOOM + index),
+  }));
+}
+
+export function countTilesInBounds(bounds: Bounds, maxZoom: number): number {
+  return listTileRanges(bounds, maxZoom).reduce(
+    (count, { first, last }) => count + (last.x - first.x + 1) * (last.y - first.y + 1),
+    0,
+  );
+}
+
 /** Tiles that intersect `bounds`, from MIN_TILE_ZOOM to `maxZoom`, lowest zoom first. */
 export function listTilesInBounds(bounds: Bounds, maxZoom: number): TileAddress[] {
   const tiles: TileAddress[] = [];
-  for (let z = MIN_TILE_ZOOM; z <= maxZoom; z++) {
-    const first = getTileAt({ lat: bounds.maxLat, lon: bounds.minLon }, z);
-    const last = getTileAt({ lat: bounds.minLat, lon: bounds.maxLon }, z);
+  for (const { first, last } of listTileRanges(bounds, maxZoom)) {
     for (let x = first.x; x <= last.x; x++) {
-      for (let y = first.y; y <= last.y; y++) tiles.push({ z, x, y });
+      for (let y = first.y; y <= last.y; y++) tiles.push({ z: first.z, x, y });
     }
   }
   return tiles;

@@ -40,7 +40,8 @@ const PLACE_TYPES = indexByValue<PointType>({
   village: 'village',
   suburb: 'suburb',
   hamlet: 'hamlet',
-  locality: 'locality farm isolated_dwelling',
+  farm: 'farm isolated_dwelling',
+  locality: 'locality',
 });
 const RAILWAY_VALUES = new Set(['rail', 'light_rail', 'narrow_gauge', 'preserved']);
 

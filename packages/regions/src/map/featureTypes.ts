@@ -30,7 +30,7 @@ const LINE_MIN_ZOOMS = {
   driveway: 14,
   closedRoad: 13,
   lane: 12,
-  road: 10,
+  road: 11,
   mainRoad: 8,
   motorway: 5,
   bridleway: 11,
@@ -41,15 +41,16 @@ const POINT_MIN_ZOOMS = {
   city: 5,
   town: 8,
   village: 11,
+  suburb: 12,
   stable: 13,
-  suburb: 13,
   hamlet: 13,
   peak: 13,
   barrier: 15,
   ford: 15,
   gate: 15,
   drinkingWater: 15,
-  locality: 15,
+  farm: 15,
+  locality: 16,
 };
 
 export type AreaType = keyof typeof AREA_MIN_ZOOMS;

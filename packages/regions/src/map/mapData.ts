@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 import { FEATURE_TYPES, LEVELS, MIN_ZOOMS, type FeatureType, type Level } from './featureTypes';
 import { getBox, getZoomScale, scaleBox, type Box, type Coordinates } from './planarGeometry';
 
-export const MAP_FORMAT_VERSION = 1;
+export const MAP_FORMAT_VERSION = 2;
 
 export interface MapFeature<Type extends FeatureType = FeatureType> {
   type: Type;

@@ -71,7 +71,12 @@ export const LINE_STYLES: Record<LineType, LineStyle> = {
   forbidden: { color: '#A3A59D', widths: [0, 0, 0.9, 1.4, 2], dashes: [0, 2.6] },
   steps: { color: '#8D9088', widths: [0, 0, 3, 5, 8], dashes: [0.22, 0.26], hasSquareDashes: true },
   privateWay: { color: '#BDB8A9', widths: [0, 0, 0.8, 1.4, 2.4], dashes: [2.5, 2.5] },
-  unconfirmedWay: { color: '#B39C77', widths: [0, 0.5, 1, 1.7, 2.8], dashes: [1.6, 2.6] },
+  unconfirmedWay: {
+    color: '#B09567',
+    widths: [0, 0.7, 1.15, 1.8, 2.8],
+    dashes: [1.4, 2.8],
+    casing: UNPAVED_CASING,
+  },
   path: {
     color: '#86663A',
     widths: [0, 0.8, 1.4, 2.2, 3.2],
@@ -86,22 +91,22 @@ export const LINE_STYLES: Record<LineType, LineStyle> = {
     casing: UNPAVED_CASING,
     overviewColor: '#B49C76',
   },
-  driveway: { color: MAP_COLORS.white, widths: [0, 0, 0.9, 2.4, 6], casing: '#D5CDBB' },
+  driveway: { color: MAP_COLORS.white, widths: [0, 0, 0.9, 2.4, 6], casing: '#CDC4B0' },
   closedRoad: { color: '#DEDBD2', widths: [0, 0.8, 1.7, 4, 10], casing: '#C6C1B3' },
   lane: {
     color: MAP_COLORS.white,
-    widths: [0, 0.9, 2.1, 5, 12],
-    casing: '#CBC2AE',
+    widths: [0, 1.1, 2.4, 5.2, 12],
+    casing: '#B8AE98',
     overviewColor: MAP_COLORS.white,
   },
-  road: { color: '#FFF7DF', widths: [0.7, 1.7, 3.2, 6.5, 15], casing: '#C9BB9A' },
-  mainRoad: { color: '#F6D2A8', widths: [1.2, 2.2, 3.8, 7.5, 17], casing: '#D9AF7E' },
-  motorway: { color: '#EDB7AB', widths: [1.8, 2.6, 4.2, 8.5, 20], casing: '#D1917F' },
+  road: { color: '#FFF5D6', widths: [0.4, 1.6, 3.2, 6.5, 15], casing: '#BBA980' },
+  mainRoad: { color: '#F6D2A8', widths: [0.7, 2, 3.8, 7.5, 17], casing: '#D3A672' },
+  motorway: { color: '#EDB7AB', widths: [1.1, 2.4, 4.2, 8.5, 20], casing: '#D1917F' },
   railway: {
-    color: MAP_COLORS.white,
-    widths: [0.7, 0.9, 0.9, 1.6, 2.8],
-    dashes: [5, 5],
-    casing: '#9A9C96',
+    color: '#F1EFE8',
+    widths: [0.6, 0.8, 0.7, 1.2, 2.4],
+    dashes: [7, 7],
+    casing: '#ABACA5',
     overviewColor: '#A9ABA4',
     hasSquareDashes: true,
   },
@@ -122,6 +127,6 @@ export function getLineWidthPt(type: LineType, zoom: number): number {
 
 /** How much wider a casing is than its line. */
 export function getCasingWidthPt(zoom: number): number {
-  if (zoom < DETAILED_LINE_ZOOM) return 0.8;
+  if (zoom < DETAILED_LINE_ZOOM) return 0.6;
   return zoom < DETAIL_ZOOM ? 1.1 : 1.6;
 }

@@ -48,6 +48,10 @@ export function getBox(coordinates: Coordinates): Box {
   return box;
 }
 
+export function getBoxCenter({ minX, minY, maxX, maxY }: Box): [x: number, y: number] {
+  return [(minX + maxX) / 2, (minY + maxY) / 2];
+}
+
 export function createBox(centerX: number, centerY: number, width: number, height: number): Box {
   return {
     minX: centerX - width / 2,

@@ -1,13 +1,19 @@
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { AREA_TILE_ZOOM, getTileKey, listTilesInBounds, packMapArchive } from '@hoofway/core';
+import {
+  AREA_TILE_ZOOM,
+  countTilesInBounds,
+  getTileKey,
+  listTilesInBounds,
+  packMapArchive,
+} from '@hoofway/core';
 import { createRegionRenderer } from '../map/regionRenderer';
 import { RegionError } from '../regionError';
 import type { Region } from '../store/manifest';
 import { clipRegion } from './clipRegion';
 
 /** The phone holds the archive in memory while it unpacks it. */
-export const MAX_BUNDLE_TILE_COUNT = 4_000;
+const MAX_BUNDLE_TILE_COUNT = 4_000;
 /** The size of libuv's thread pool, on which the images are encoded. */
 const ENCODER_COUNT = 4;
 
@@ -17,14 +23,15 @@ export async function writeRegionBundle(
   outputPath: string,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  const addresses = listTilesInBounds(region.bounds, AREA_TILE_ZOOM);
-  if (addresses.length > MAX_BUNDLE_TILE_COUNT) {
+  const tileCount = countTilesInBounds(region.bounds, AREA_TILE_ZOOM);
+  if (tileCount > MAX_BUNDLE_TILE_COUNT) {
     throw new RegionError(
-      `Region "${region.name}" has ${addresses.length} tiles up to zoom ${AREA_TILE_ZOOM}, ` +
+      `Region "${region.name}" has ${tileCount} tiles up to zoom ${AREA_TILE_ZOOM}, ` +
         `and a bundle holds at most ${MAX_BUNDLE_TILE_COUNT}. Import and bundle a smaller extract.`,
     );
   }
 
+  const addresses = listTilesInBounds(region.bounds, AREA_TILE_ZOOM);
   const renderer = createRegionRenderer([region]);
   const tiles = new Map<string, Uint8Array>();
   for (let offset = 0; offset < addresses.length; offset += ENCODER_COUNT) {

@@ -2,7 +2,14 @@ import type { AreaType, LineType } from '../featureTypes';
 import { joinLines } from '../joinLines';
 import type { MapFeature } from '../mapData';
 import { getLineWidthPt, MAP_COLORS } from '../mapStyle';
-import { createBox, getBox, getZoomScale, isInsideRings, padBox } from '../planarGeometry';
+import {
+  createBox,
+  getBox,
+  getBoxCenter,
+  getZoomScale,
+  isInsideRings,
+  padBox,
+} from '../planarGeometry';
 import { measureText, type Label, type TextStyle } from './label';
 
 const CANDIDATE_SPACING_PT = 16;
@@ -131,10 +138,9 @@ export function listAreaLabels(areas: MapFeature<AreaType>[], zoom: number): Lab
     const style: TextStyle = { family: 'Manrope Bold', sizePt: 10.5, color };
     const { width, height } = measureText(name, style);
     if (size * scale < 0.8 * width) return [];
-    const { minX, minY, maxX, maxY } = getBox(parts.flatMap((ring) => Array.from(ring)));
-    if (!isInsideRings(parts, (minX + maxX) / 2, (minY + maxY) / 2)) return [];
-    const x = ((minX + maxX) / 2) * scale;
-    const y = ((minY + maxY) / 2) * scale;
+    const center = getBoxCenter(getBox(parts.flatMap((ring) => Array.from(ring))));
+    if (!isInsideRings(parts, ...center)) return [];
+    const [x, y] = center.map((value) => value * scale);
     const box = createBox(x, y, width, height);
     return { text: { value: name, style, x, y, angleRad: 0 }, box, collisionBoxes: [box] };
   });

@@ -23,6 +23,7 @@ const NAME_STYLES: Partial<Record<PointType, NameStyle>> = {
   village: { family: 'Manrope ExtraBold', sizePt: 12.5, color: MAP_COLORS.text, maxZoom: 16 },
   suburb: { family: 'Manrope Bold', sizePt: 11, color: '#5B635B', maxZoom: 16 },
   hamlet: { family: 'Manrope Bold', sizePt: 10.5, color: MAP_COLORS.text },
+  farm: { family: 'Manrope Medium', sizePt: 10, color: MAP_COLORS.text },
   locality: { family: 'Manrope Medium', sizePt: 10, color: '#666B5C' },
   stable: { family: 'Manrope Bold', sizePt: 10.5, color: MAP_COLORS.bridleway, minZoom: 14 },
   peak: { family: 'Manrope Bold', sizePt: 10, color: MAP_COLORS.trackText },

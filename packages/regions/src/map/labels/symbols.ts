@@ -20,10 +20,10 @@ const SYMBOL_STYLES = {
     glyphWidth: 2.3,
   },
   gate: {
-    diameterPt: 13,
-    discColor: MAP_COLORS.trackText,
-    glyphColor: MAP_COLORS.white,
-    glyph: 'M-4.6-4.4V4.4M4.6-4.4V4.4M-4.6-2.8H4.6L-4.6 2.8H4.6',
+    diameterPt: 15,
+    discColor: MAP_COLORS.white,
+    glyphColor: MAP_COLORS.trackText,
+    glyph: 'M-6.4-5V5M6.4-5V5M-6.4-3.2H6.4M-6.4 0H6.4M-6.4 3.2H6.4M-6.4 3.2L6.4-3.2',
     glyphWidth: 1.5,
   },
   barrier: {
