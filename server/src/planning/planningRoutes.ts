@@ -56,6 +56,8 @@ export const planningRoutes: FastifyPluginAsyncZod<{ regions: Region[] }> = asyn
     maxQueueLength: MAX_QUEUE_LENGTH,
     workerData: regions,
   });
+  // The first task builds the search index, which the first rider should not wait for.
+  placesPool.run({ query: '' }).catch((error) => app.log.error(error, 'Cannot load the places'));
   app.addHook('onClose', async () => {
     await Promise.all([planningPool.close(), placesPool.close()]);
   });

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import type { ReadableStream } from 'node:stream/web';
 import { getErrorMessage, RegionError } from '../regionError';
 
 export const MAX_EXTRACT_BYTES = 500_000_000;
@@ -43,7 +44,7 @@ async function downloadExtract(url: string, filePath: string, onProgress: Progre
     assertExtractSize(url, totalBytes);
     let receivedBytes = 0;
     await pipeline(
-      Readable.fromWeb(response.body),
+      Readable.fromWeb(response.body as ReadableStream),
       async function* countBytes(chunks: AsyncIterable<Uint8Array>) {
         for await (const chunk of chunks) {
           receivedBytes += chunk.length;

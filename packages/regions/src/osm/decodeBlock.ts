@@ -1,5 +1,5 @@
 import { PbfReader } from 'pbf';
-import type { OsmBlock, OsmNode, OsmRelation, OsmWay, Tags } from './osmTypes';
+import type { OsmElement, OsmNode, OsmRelation, OsmWay, Tags } from './osmTypes';
 import {
   BlockField,
   DEFAULT_DATE_GRANULARITY_MS,
@@ -85,31 +85,34 @@ function readNode(reader: PbfReader, context: BlockContext): OsmNode {
   return node;
 }
 
-function readDenseNodes(reader: PbfReader, context: BlockContext, nodes: OsmNode[]): void {
-  let ids: number[] = [];
-  let lats: number[] = [];
-  let lons: number[] = [];
-  const keysAndValues: number[] = [];
-  reader.readMessage((field) => {
-    if (field === DenseNodesField.ids) ids = readDeltas(reader);
-    else if (field === DenseNodesField.lats) lats = readDeltas(reader);
-    else if (field === DenseNodesField.lons) lons = readDeltas(reader);
-    else if (field === DenseNodesField.keysAndValues) reader.readPackedVarint(keysAndValues);
-  }, null);
+/** Reads the message's packed columns in step, since one message may hold millions of nodes. */
+function* decodeDenseNodes(bytes: Uint8Array, context: BlockContext): Generator<OsmElement> {
+  const columns = new Map<number, Uint8Array>();
+  new PbfReader(bytes).readFields(
+    (field, _, reader) => columns.set(field, reader.readBytes()),
+    null,
+  );
+  const openColumn = (field: number) => new PbfReader(columns.get(field) ?? new Uint8Array());
+  const ids = openColumn(DenseNodesField.ids);
+  const lats = openColumn(DenseNodesField.lats);
+  const lons = openColumn(DenseNodesField.lons);
+  // (key, value)* 0 for each node, or empty if no node has tags.
+  const keysAndValues = openColumn(DenseNodesField.keysAndValues);
+  const readKeyIndex = () => (keysAndValues.length === 0 ? 0 : keysAndValues.readVarint());
 
-  // keysAndValues holds (key, value)* 0 for each node, or is empty if no node has tags.
-  let cursor = 0;
-  for (let index = 0; index < ids.length; index++) {
-    const node = createNode(context, ids[index], lats[index], lons[index]);
-    for (; cursor < keysAndValues.length && keysAndValues[cursor] !== 0; cursor += 2) {
+  let id = 0;
+  let lat = 0;
+  let lon = 0;
+  while (ids.pos < ids.length) {
+    id += ids.readSVarint();
+    lat += lats.readSVarint();
+    lon += lons.readSVarint();
+    const node = createNode(context, id, lat, lon);
+    for (let keyIndex = readKeyIndex(); keyIndex !== 0; keyIndex = readKeyIndex()) {
       node.tags ??= {};
-      node.tags[getString(context, keysAndValues[cursor])] = getString(
-        context,
-        keysAndValues[cursor + 1],
-      );
+      node.tags[getString(context, keyIndex)] = getString(context, keysAndValues.readVarint());
     }
-    cursor++;
-    nodes.push(node);
+    yield { type: 'node', node };
   }
 }
 
@@ -152,8 +155,8 @@ function readRelation(reader: PbfReader, context: BlockContext): OsmRelation {
   };
 }
 
-/** Decodes a PrimitiveBlock message. Throws on malformed input. */
-export function decodeBlock(bytes: Uint8Array): OsmBlock {
+/** Yields the elements of a PrimitiveBlock message one by one. Throws on malformed input. */
+export function* decodeBlock(bytes: Uint8Array): Generator<OsmElement> {
   const context: BlockContext = {
     strings: [],
     granularity: DEFAULT_GRANULARITY,
@@ -176,14 +179,14 @@ export function decodeBlock(bytes: Uint8Array): OsmBlock {
     }
   }, null);
 
-  const block: OsmBlock = { nodes: [], ways: [], relations: [] };
   for (const group of groups) {
-    new PbfReader(group).readFields((field, _, reader) => {
-      if (field === GroupField.denseNodes) readDenseNodes(reader, context, block.nodes);
-      else if (field === GroupField.node) block.nodes.push(readNode(reader, context));
-      else if (field === GroupField.way) block.ways.push(readWay(reader, context));
-      else if (field === GroupField.relation) block.relations.push(readRelation(reader, context));
-    }, null);
+    const reader = new PbfReader(group);
+    for (let field = reader.nextField(); field !== 0; field = reader.nextField()) {
+      if (field === GroupField.denseNodes) yield* decodeDenseNodes(reader.readBytes(), context);
+      else if (field === GroupField.node) yield { type: 'node', node: readNode(reader, context) };
+      else if (field === GroupField.way) yield { type: 'way', way: readWay(reader, context) };
+      else if (field === GroupField.relation)
+        yield { type: 'relation', relation: readRelation(reader, context) };
+    }
   }
-  return block;
 }

@@ -30,8 +30,7 @@ export interface OsmRelation {
   wayIds: number[];
 }
 
-export interface OsmBlock {
-  nodes: OsmNode[];
-  ways: OsmWay[];
-  relations: OsmRelation[];
-}
+export type OsmElement =
+  | { type: 'node'; node: OsmNode }
+  | { type: 'way'; way: OsmWay }
+  | { type: 'relation'; relation: OsmRelation };

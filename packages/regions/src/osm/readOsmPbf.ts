@@ -78,16 +78,20 @@ async function readHeaderBlock(file: FileHandle, label: string) {
   }
 }
 
-async function readDataBlock(file: FileHandle, offset: number, label: string) {
+function createBlockError(error: unknown, offset: number, label: string): RegionError {
+  return new RegionError(
+    `Cannot read the block at byte ${offset} of ${label}: ${getErrorMessage(error)}. ` +
+      'Download the extract again.',
+  );
+}
+
+/** Errors of the consuming loop do not reach this `catch`, so it wraps only decoding errors. */
+function* decodeElements({ type, content }: FileBlock, offset: number, label: string) {
   try {
-    const { type, content, endOffset } = await readFileBlock(file, offset);
     if (type !== 'OSMData') throw new Error(`its type is ${JSON.stringify(type)}, not "OSMData"`);
-    return { ...decodeBlock(content), endOffset };
+    yield* decodeBlock(content);
   } catch (error) {
-    throw new RegionError(
-      `Cannot read the block at byte ${offset} of ${label}: ${getErrorMessage(error)}. ` +
-        'Download the extract again.',
-    );
+    throw createBlockError(error, offset, label);
   }
 }
 
@@ -105,10 +109,14 @@ export async function readOsmPbf(
     const { size: totalBytes } = await file.stat();
     const { header, endOffset } = await readHeaderBlock(file, label);
     for (let offset = endOffset; offset < totalBytes;) {
-      const block = await readDataBlock(file, offset, label);
-      for (const node of block.nodes) handler.onNode?.(node);
-      for (const way of block.ways) handler.onWay?.(way);
-      for (const relation of block.relations) handler.onRelation?.(relation);
+      const block = await readFileBlock(file, offset).catch((error) => {
+        throw createBlockError(error, offset, label);
+      });
+      for (const element of decodeElements(block, offset, label)) {
+        if (element.type === 'node') handler.onNode?.(element.node);
+        else if (element.type === 'way') handler.onWay?.(element.way);
+        else handler.onRelation?.(element.relation);
+      }
       offset = block.endOffset;
       handler.onProgress?.(offset, totalBytes);
     }

@@ -23,11 +23,12 @@ const POSTAL_CODE_IMPORTANCE = 0.4;
 const MINOR_PLACE_IMPORTANCE = 0.3;
 const STREET_IMPORTANCE = 0.2;
 
+const OFF_ROAD_HIGHWAYS = ['bridleway', 'track', 'path', 'footway', 'cycleway', 'steps'];
 const STABLE_LABEL = 'Riding stable';
 /** A settlement's node and outline, or a stable's yard and buildings, are one place. */
 const SAME_SETTLEMENT_DISTANCE_M = 3_000;
 const SAME_SITE_DISTANCE_M = 400;
-/** Ways of one name are one street, unless they are this far apart. */
+/** Ways of one name in one settlement are one street within this distance. */
 const SAME_STREET_DISTANCE_M = 1_500;
 
 interface Locators {
@@ -52,8 +53,8 @@ function formatVicinity(settlement: Settlement | null, point: LatLon): string {
   return `${getRelativeDistance(settlement, point) <= 1 ? 'in' : 'near'} ${settlement.name}`;
 }
 
-function formatPlaceTag(placeTag: string): string {
-  return placeTag[0].toUpperCase() + placeTag.slice(1).replace('_', ' ');
+function formatTagValue(tagValue: string): string {
+  return tagValue[0].toUpperCase() + tagValue.slice(1).replace('_', ' ');
 }
 
 function roundDegrees(degrees: number): number {
@@ -78,7 +79,8 @@ function createRecord(
     lat: roundDegrees(feature.lat),
     lon: roundDegrees(feature.lon),
     searchNames: feature.names,
-    context: [...new Set([settlement, town].flatMap((other) => other?.name ?? []))],
+    locality: settlement?.name ?? '',
+    town: town?.name ?? '',
     importance,
   };
 }
@@ -97,14 +99,17 @@ function createStableRecords(stables: NamedFeature[], locators: Locators): Place
   );
 }
 
-/** One record per street and description, at the longest way of the street. */
+/** One record per street and settlement, at the longest way of the street. */
 function createStreetRecords(segments: CollectedPlaces['streetSegments'], locators: Locators) {
   const recordsByKey = new Map<string, PlaceRecord[]>();
   for (const segment of segments.toSorted((first, second) => second.lengthM - first.lengthM)) {
-    const record = createRecord(segment, locators, ['street', 'Street', STREET_IMPORTANCE]);
+    const label = OFF_ROAD_HIGHWAYS.includes(segment.type)
+      ? formatTagValue(segment.type)
+      : 'Street';
+    const record = createRecord(segment, locators, ['street', label, STREET_IMPORTANCE]);
     const namesakes = recordsByKey.get(record.name) ?? [];
     const isSameStreet = (other: PlaceRecord) =>
-      other.context[0] === record.context[0] &&
+      other.locality === record.locality &&
       (other.description === record.description ||
         getDistanceM(other, record) < SAME_STREET_DISTANCE_M);
     if (!namesakes.some(isSameStreet)) recordsByKey.set(record.name, [...namesakes, record]);
@@ -119,7 +124,7 @@ function createPostalCodeRecord(entry: PostalCodeEntry, locators: Locators): Pla
     ...record,
     name: `${entry.code} ${entry.placeName}`.trim(),
     description: 'Postal code',
-    context: [...new Set([entry.placeName, ...record.context])],
+    locality: entry.placeName,
   };
 }
 
@@ -144,14 +149,14 @@ export function buildPlaceRecords(
     ...settlements.map((settlement) =>
       createRecord(settlement, locators, [
         'settlement',
-        formatPlaceTag(settlement.type),
+        formatTagValue(settlement.type),
         SETTLEMENT_IMPORTANCE[settlement.type],
       ]),
     ),
     ...dropDuplicates(places.minorPlaces, SAME_SITE_DISTANCE_M).map((place) =>
       createRecord(place, locators, [
         'settlement',
-        formatPlaceTag(place.type),
+        formatTagValue(place.type),
         MINOR_PLACE_IMPORTANCE,
       ]),
     ),

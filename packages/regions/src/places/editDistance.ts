@@ -21,3 +21,16 @@ export function getTranspositions(text: string): string[] {
     (_, index) => text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2),
   );
 }
+
+/** Every string one edit away from `text`, with inserted and substituted letters from a to z. */
+export function getSingleEdits(text: string): Set<string> {
+  const edits = new Set(getTranspositions(text));
+  for (let index = 0; index < text.length; index++) {
+    const head = text.slice(0, index);
+    edits.add(head + text.slice(index + 1));
+    for (const letter of 'abcdefghijklmnopqrstuvwxyz') {
+      edits.add(head + letter + text.slice(index)).add(head + letter + text.slice(index + 1));
+    }
+  }
+  return edits;
+}

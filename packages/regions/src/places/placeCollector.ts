@@ -18,7 +18,7 @@ export interface CollectedPlaces {
   minorPlaces: (NamedFeature & { type: string })[];
   stables: NamedFeature[];
   /** One per way, at its middle node. */
-  streetSegments: (NamedFeature & { lengthM: number })[];
+  streetSegments: (NamedFeature & { type: string; lengthM: number })[];
   postalCodes: PostalCodeEntry[];
 }
 
@@ -70,7 +70,13 @@ export function createPlaceCollector(): PlaceCollector {
       places.minorPlaces.push({ names, type: tags.place, ...center });
     } else if (tags.highway && points.length > 1 && !NON_STREET_HIGHWAYS.includes(tags.highway)) {
       const { lat, lon } = points[points.length >> 1];
-      places.streetSegments.push({ names, lat, lon, lengthM: getPathLengthM(points) });
+      places.streetSegments.push({
+        names,
+        type: tags.highway,
+        lat,
+        lon,
+        lengthM: getPathLengthM(points),
+      });
     }
   }
 

@@ -7,9 +7,10 @@ import type { Settlement } from './settlements';
 export interface PlaceRecord extends Place {
   /** The names by which it is found. */
   searchNames: string[];
-  /** Settlements that a query may add to tell it from its namesakes. */
-  context: string[];
-  /** Ranks equally good matches, from 0 (a hamlet's lane) to 1 (a city). */
+  /** Its settlement and the nearest town, which a query may add to pick one of several namesakes. */
+  locality: string;
+  town: string;
+  /** Ranks equally good matches, from 0 to 1, which is a city. */
   importance: number;
 }
 

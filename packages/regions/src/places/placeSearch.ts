@@ -1,13 +1,14 @@
 import { getDistanceM, type LatLon, type Place } from '@hoofway/core';
 import SearchableMap from 'minisearch/SearchableMap';
-import { getTranspositions, isWithinOneEdit } from './editDistance';
-import { getSpellings } from './normalizeText';
+import { getSingleEdits, getTranspositions, isWithinOneEdit } from './editDistance';
+import { getCompactKey, getSpellings } from './normalizeText';
 import type { PlaceRecord } from './placeRecord';
 
-export const MAX_PLACE_RESULT_COUNT = 10;
-
+const MAX_PLACE_RESULT_COUNT = 10;
 const MAX_QUERY_WORD_COUNT = 10;
 const MIN_TYPO_LENGTH = 4;
+const MAX_MISTYPED_PREFIX_LENGTH = 24;
+const MIN_PREFIX_LENGTH = 2;
 /** Shorter parts of a query, such as house numbers, would be a prefix of thousands of keys. */
 const MIN_PARTIAL_PREFIX_LENGTH = 3;
 
@@ -15,10 +16,13 @@ const MIN_PARTIAL_PREFIX_LENGTH = 3;
 const EXACT_SCORE = 100;
 const TYPO_SCORE = 68;
 const PREFIX_SCORE = 65;
+const TYPO_PREFIX_SCORE = 40;
 /** Multiplied by the part of the key that the prefix covers. */
 const PREFIX_COVERAGE_SCORE = 15;
 const INNER_WORD_SCORE = -25;
 const CONTEXT_WORD_SCORE = -2;
+const NEARBY_TOWN_WORD_SCORE = -12;
+const NUMBER_WORD_SCORES = { street: -2, stable: -2, settlement: -20, postalCode: null };
 const UNKNOWN_WORD_SCORE = -55;
 const IMPORTANCE_SCORE = 20;
 const PROXIMITY_SCORE = 15;
@@ -29,8 +33,8 @@ const DUPLICATE_DISTANCE_M = 500;
 
 interface IndexedPlace {
   record: PlaceRecord;
-  /** Words of the names and the context, computed on first use. */
-  contextWords: string[] | null;
+  /** Computed on first use. `ownWords` are those of the names and the locality. */
+  context: { ownWords: string[]; townWords: string[] } | null;
 }
 
 interface Posting {
@@ -39,6 +43,14 @@ interface Posting {
   isWholeName: boolean;
 }
 
+interface KeyMatch {
+  postings: Posting[];
+  keyScore: number;
+}
+
+type NameIndex = SearchableMap<Posting[]>;
+type Scores = Map<IndexedPlace, number>;
+
 /** Returns the best matches of `query`, best first. `near` favours places close to it. */
 export type PlaceSearch = (query: string, near?: LatLon) => Place[];
 
@@ -46,10 +58,10 @@ export type PlaceSearch = (query: string, near?: LatLon) => Place[];
  * Keys have no spaces, so spacing never matters, and start at every word: "Am Alten Markt" is
  * stored under "amaltenmarkt", "altenmarkt" and "markt".
  */
-function buildIndex(records: readonly PlaceRecord[]): SearchableMap<Posting[]> {
-  const index = new SearchableMap<Posting[]>();
+function buildIndex(records: readonly PlaceRecord[]): NameIndex {
+  const index: NameIndex = new SearchableMap();
   for (const record of records) {
-    const place = { record, contextWords: null };
+    const place = { record, context: null };
     for (const words of record.searchNames.flatMap(getSpellings)) {
       const keyCount = record.placeType === 'postalCode' ? 1 : words.length;
       for (let start = 0; start < keyCount; start++) {
@@ -62,48 +74,77 @@ function buildIndex(records: readonly PlaceRecord[]): SearchableMap<Posting[]> {
   return index;
 }
 
-function isContextWord(place: IndexedPlace, word: string): boolean {
-  const { placeType, searchNames, context } = place.record;
-  const isAddressNumber = (placeType === 'street' || placeType === 'stable') && /\d/.test(word);
-  if (isAddressNumber) return true;
-  place.contextWords ??= [...searchNames, ...context].flatMap(getSpellings).flat();
-  return place.contextWords.some(
-    (contextWord) =>
-      contextWord.startsWith(word) ||
-      (word.length >= MIN_TYPO_LENGTH && isWithinOneEdit(word, contextWord)),
+function matchesAnyWord(word: string, candidates: string[]): boolean {
+  return candidates.some(
+    (candidate) =>
+      candidate.startsWith(word) ||
+      (word.length >= MIN_TYPO_LENGTH && isWithinOneEdit(word, candidate)),
   );
 }
 
-/** Scores the places whose name matches `key`, given the rest of the query as `otherWords`. */
-function scoreMatches(
-  index: SearchableMap<Posting[]>,
-  key: string,
-  otherWords: string[],
-  scores: Map<IndexedPlace, number>,
-): void {
-  function addPostings(postings: Posting[] | undefined, keyScore: number): void {
-    for (const { place, isWholeName } of postings ?? []) {
-      const unknownCount = otherWords.filter((word) => !isContextWord(place, word)).length;
-      // "Kuppingen, Germany" finds Kuppingen, but "Nowhere Street" does not find every street.
-      if (unknownCount > 0 && !(isWholeName && keyScore === EXACT_SCORE)) continue;
-      const score =
-        keyScore +
-        (isWholeName ? 0 : INNER_WORD_SCORE) +
-        (otherWords.length - unknownCount) * CONTEXT_WORD_SCORE +
-        unknownCount * UNKNOWN_WORD_SCORE;
-      scores.set(place, Math.max(score, scores.get(place) ?? -Infinity));
-    }
-  }
+/** Scores a word of the query beside the matched name. Null if it does not fit the place. */
+function getOtherWordScore(place: IndexedPlace, word: string): number | null {
+  const { placeType, searchNames, locality, town } = place.record;
+  place.context ??= {
+    ownWords: [...searchNames, locality].flatMap(getSpellings).flat(),
+    townWords: getSpellings(town).flat(),
+  };
+  if (matchesAnyWord(word, place.context.ownWords)) return CONTEXT_WORD_SCORE;
+  if (matchesAnyWord(word, place.context.townWords)) return NEARBY_TOWN_WORD_SCORE;
+  // A house number or postal code.
+  return /\d/.test(word) ? NUMBER_WORD_SCORES[placeType] : null;
+}
 
-  addPostings(index.get(key), EXACT_SCORE);
-  if (otherWords.length === 0 || key.length >= MIN_PARTIAL_PREFIX_LENGTH) {
-    for (const [fullKey, postings] of index.atPrefix(key)) {
-      addPostings(postings, PREFIX_SCORE + (PREFIX_COVERAGE_SCORE * key.length) / fullKey.length);
+function addScores(scores: Scores, { postings, keyScore }: KeyMatch, otherWords: string[]): void {
+  for (const { place, isWholeName } of postings) {
+    // "Kuppingen, Germany" finds Kuppingen, but "Nowhere Street" does not find every street.
+    const unknownWordScore =
+      isWholeName && keyScore === EXACT_SCORE ? UNKNOWN_WORD_SCORE : -Infinity;
+    let score = isWholeName ? keyScore : keyScore + INNER_WORD_SCORE;
+    for (const word of otherWords) score += getOtherWordScore(place, word) ?? unknownWordScore;
+    if (score > (scores.get(place) ?? -Infinity)) scores.set(place, score);
+  }
+}
+
+function* findPrefixMatches(index: NameIndex, prefix: string, baseScore: number) {
+  for (const [key, postings] of index.atPrefix(prefix)) {
+    yield { postings, keyScore: baseScore + (PREFIX_COVERAGE_SCORE * prefix.length) / key.length };
+  }
+}
+
+function* findMatches(index: NameIndex, key: string, isWholeQuery: boolean): Generator<KeyMatch> {
+  yield { postings: index.get(key) ?? [], keyScore: EXACT_SCORE };
+  if (key.length >= (isWholeQuery ? MIN_PREFIX_LENGTH : MIN_PARTIAL_PREFIX_LENGTH)) {
+    yield* findPrefixMatches(index, key, PREFIX_SCORE);
+  }
+  if (key.length < MIN_TYPO_LENGTH) return;
+  for (const [postings] of index.fuzzyGet(key, 1).values())
+    yield { postings, keyScore: TYPO_SCORE };
+  for (const swapped of getTranspositions(key)) {
+    yield { postings: index.get(swapped) ?? [], keyScore: TYPO_SCORE };
+  }
+}
+
+/** Any run of the words may be the name; the others must then fit the place's context. */
+function scoreWords(index: NameIndex, words: string[], scores: Scores): void {
+  for (let start = 0; start < words.length; start++) {
+    for (let end = start + 1; end <= words.length; end++) {
+      const key = words.slice(start, end).join('');
+      const otherWords = words.toSpliced(start, end - start);
+      for (const match of findMatches(index, key, otherWords.length === 0)) {
+        addScores(scores, match, otherWords);
+      }
     }
   }
-  if (key.length >= MIN_TYPO_LENGTH) {
-    for (const [postings] of index.fuzzyGet(key, 1).values()) addPostings(postings, TYPO_SCORE);
-    for (const swapped of getTranspositions(key)) addPostings(index.get(swapped), TYPO_SCORE);
+}
+
+/** Finds a name that is both mistyped and unfinished, which the radix tree has no query for. */
+function scoreMistypedPrefix(index: NameIndex, key: string, scores: Scores): void {
+  if (key.length <= MIN_TYPO_LENGTH || key.length > MAX_MISTYPED_PREFIX_LENGTH) return;
+  for (const prefix of getSingleEdits(key)) {
+    for (const match of findPrefixMatches(index, prefix, TYPO_PREFIX_SCORE)) {
+      addScores(scores, match, []);
+    }
   }
 }
 
@@ -112,7 +153,7 @@ function getPriorScore(record: PlaceRecord, near: LatLon | undefined): number {
   return record.importance * IMPORTANCE_SCORE + proximity * PROXIMITY_SCORE;
 }
 
-function selectBestPlaces(scores: Map<IndexedPlace, number>, near: LatLon | undefined): Place[] {
+function selectBestPlaces(scores: Scores, near: LatLon | undefined): Place[] {
   const ranked = [...scores]
     .map(([{ record }, score]) => ({ record, score: score + getPriorScore(record, near) }))
     .sort((first, second) => second.score - first.score);
@@ -129,20 +170,14 @@ function selectBestPlaces(scores: Map<IndexedPlace, number>, near: LatLon | unde
   return places;
 }
 
-/** Any run of a query's words may be the name; the others must then fit the place's context. */
 export function createPlaceSearch(records: readonly PlaceRecord[]): PlaceSearch {
   const index = buildIndex(records);
   return (query, near) => {
-    const scores = new Map<IndexedPlace, number>();
-    for (const spelling of getSpellings(query)) {
-      const words = spelling.slice(0, MAX_QUERY_WORD_COUNT);
-      for (let start = 0; start < words.length; start++) {
-        for (let end = start + 1; end <= words.length; end++) {
-          const key = words.slice(start, end).join('');
-          scoreMatches(index, key, words.toSpliced(start, end - start), scores);
-        }
-      }
+    const scores: Scores = new Map();
+    for (const words of getSpellings(query)) {
+      scoreWords(index, words.slice(0, MAX_QUERY_WORD_COUNT), scores);
     }
+    if (scores.size === 0) scoreMistypedPrefix(index, getCompactKey(query), scores);
     return selectBestPlaces(scores, near);
   };
 }

@@ -5,7 +5,7 @@ import { MAP_FORMAT_VERSION } from '../map/mapData';
 import { RegionError } from '../regionError';
 
 /** Covers the manifest and the two place files. */
-const LAYOUT_FORMAT_VERSION = 1;
+const LAYOUT_FORMAT_VERSION = 2;
 
 export const FORMAT_VERSION = `${LAYOUT_FORMAT_VERSION}.${GRAPH_FORMAT_VERSION}.${MAP_FORMAT_VERSION}`;
 export const MANIFEST_FILE_NAME = 'manifest.json';
