@@ -1,6 +1,7 @@
 import {
   getBearingDeg,
   getBounds,
+  getBoundsCenter,
   getCumulativeDistancesM,
   METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
@@ -8,6 +9,7 @@ import {
 } from '@hoofway/core';
 import Flatbush from 'flatbush';
 import { NODE_COSTS } from '../rules/cost';
+import { computeLandmarkCosts } from '../search/landmarks';
 import { buildAdjacency } from './adjacency';
 import { analyzeConnectivity } from './connectivity';
 import {
@@ -30,13 +32,13 @@ function measureEdges(topology: Topology) {
   const edgeLengthsM = new Float32Array(getEdgeCount(topology));
   const arcBearingsDeg = new Uint16Array(arcTails.length);
   const vertexPositionsM = new Float32Array(2 * getVertexCount(topology));
-  const maxAbsoluteLat = Math.max(-bounds.minLat, bounds.maxLat);
-  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(maxAbsoluteLat * RADIANS_PER_DEGREE);
+  const center = getBoundsCenter(bounds);
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(center.lat * RADIANS_PER_DEGREE);
 
   function measureArc(arc: number, tailPoint: LatLon, bearingPoint: LatLon): void {
     arcBearingsDeg[arc] = Math.round(getBearingDeg(tailPoint, bearingPoint)) % 360;
-    vertexPositionsM[2 * arcTails[arc]] = (tailPoint.lon - bounds.minLon) * metersPerLonDegree;
-    vertexPositionsM[2 * arcTails[arc] + 1] = (tailPoint.lat - bounds.minLat) * METERS_PER_DEGREE;
+    vertexPositionsM[2 * arcTails[arc]] = (tailPoint.lon - center.lon) * metersPerLonDegree;
+    vertexPositionsM[2 * arcTails[arc] + 1] = (tailPoint.lat - center.lat) * METERS_PER_DEGREE;
   }
 
   for (let edge = 0; edge < edgeLengthsM.length; edge++) {
@@ -115,7 +117,7 @@ export function assembleGraph(topology: Topology): GraphData {
   const search = buildAdjacency(topology, (edge) => isUsable(edge) && !isPrivateShortcut(edge));
   const indexedEdges = topology.edgeClassIndexes.map((_, edge) => edge).filter(isUsable);
 
-  return {
+  const searchGraph = {
     ...topology,
     ...measurements,
     ...connectivity,
@@ -124,6 +126,10 @@ export function assembleGraph(topology: Topology): GraphData {
     junctionArcs: junctions.arcs,
     searchOffsets: search.offsets,
     searchArcs: search.arcs,
+  };
+  return {
+    ...searchGraph,
+    landmarkCosts: computeLandmarkCosts(searchGraph),
     indexedEdges,
     spatialIndexBytes: buildSpatialIndex(topology, indexedEdges),
   };

@@ -33,7 +33,7 @@ export interface Topology extends GraphMetadata {
 }
 
 /** A topology and the tables that `assembleGraph` derives from it. */
-export interface GraphData extends Topology {
+export interface SearchGraph extends Topology {
   edgeLengthsM: Float32Array;
   /** The direction in which each arc leaves its tail. */
   arcBearingsDeg: Uint16Array;
@@ -49,8 +49,14 @@ export interface GraphData extends Topology {
   vertexComponents: Uint32Array;
   /** PUBLIC_ZONE, or an id shared by the vertices of one area behind private ways. */
   vertexZones: Uint32Array;
-  /** Metres east and north per vertex, in a projection that never overstates a distance. */
+  /** Metres east and north of the bounds' centre, per vertex. */
   vertexPositionsM: Float32Array;
+}
+
+/** Everything that a graph file stores. */
+export interface GraphData extends SearchGraph {
+  /** Per vertex, its cost from each landmark; see search/landmarks.ts. */
+  landmarkCosts: Float32Array;
   /** The edge of each item in the spatial index. */
   indexedEdges: Uint32Array;
   spatialIndexBytes: Uint8Array;
@@ -117,6 +123,6 @@ export function isPrivateEdge(topology: Topology, edge: number): boolean {
   );
 }
 
-export function getEdgeZone({ vertexZones, arcTails }: GraphData, edge: number): number {
+export function getEdgeZone({ vertexZones, arcTails }: SearchGraph, edge: number): number {
   return Math.max(vertexZones[arcTails[2 * edge]], vertexZones[arcTails[2 * edge + 1]]);
 }

@@ -8,7 +8,7 @@ import Flatbush from 'flatbush';
 import type { Graph, GraphData, GraphMetadata } from './graph';
 
 /** Increment when the layout, a rule or a cost changes: a stored graph embeds all three. */
-export const GRAPH_FORMAT_VERSION = 1;
+export const GRAPH_FORMAT_VERSION = 2;
 
 const MAGIC_NUMBER = 0x52475748; // "HWGR"
 const ALIGNMENT_BYTES = 8;
@@ -33,6 +33,7 @@ const ARRAY_TYPES = {
   vertexComponents: Uint32Array,
   vertexZones: Uint32Array,
   vertexPositionsM: Float32Array,
+  landmarkCosts: Float32Array,
   indexedEdges: Uint32Array,
   spatialIndexBytes: Uint8Array,
 } satisfies { [Name in ArrayName]: new (length: number) => GraphData[Name] };

@@ -6,8 +6,8 @@
  */
 import type { Graph } from '../graph/graph';
 import { getRiddenFraction, type EdgePosition } from '../search/edgePosition';
-import { traceArcs } from '../search/searchTree';
-import { createLoopTree, getSeedsAt, growTree, type LoopTree } from './growTree';
+import { getPrivateZone, traceArcs } from '../search/searchTree';
+import { createMeasuredTree, getSeedsAt, growTree, type MeasuredTree } from '../search/growTree';
 import { evaluateLoop, getSignedAreaM2, scoreLoop, type Loop } from './loopScore';
 import { OUTBOUND_SHARE, selectViaVertices } from './viaVertices';
 
@@ -24,9 +24,9 @@ interface LoopSearch {
   maxLegM: number;
   /** A copy of the graph's arc costs, raised along the current outbound leg. */
   arcCosts: Float32Array;
-  outbound: LoopTree;
-  onward: LoopTree;
-  inbound: LoopTree;
+  outbound: MeasuredTree;
+  onward: MeasuredTree;
+  inbound: MeasuredTree;
 }
 
 function scaleArcCosts({ graph, arcCosts }: LoopSearch, arcs: number[], multiplier: number): void {
@@ -38,6 +38,7 @@ function scaleArcCosts({ graph, arcCosts }: LoopSearch, arcs: number[], multipli
 
 function growReturnTrees(search: LoopSearch, via: number, outboundArcs: number[]): void {
   const { graph, start, arcCosts, outbound, maxLegM } = search;
+  const startZone = getPrivateZone(graph, start);
   const viaSeed = {
     arc: outboundArcs[outboundArcs.length - 1],
     cost: outbound.costs[via],
@@ -47,9 +48,9 @@ function growReturnTrees(search: LoopSearch, via: number, outboundArcs: number[]
     seed.arc === outboundArcs[0] ? { ...seed, cost: seed.cost * REUSE_COST_MULTIPLIER } : seed,
   );
   const onwardOptions = { seeds: [viaSeed], maxLengthM: viaSeed.lengthM + maxLegM };
-  growTree(graph, search.onward, { ...onwardOptions, arcCosts, start, isInbound: false });
+  growTree(graph, search.onward, { ...onwardOptions, arcCosts, startZone, isInbound: false });
   const inboundOptions = { seeds: inboundSeeds, maxLengthM: maxLegM };
-  growTree(graph, search.inbound, { ...inboundOptions, arcCosts, start, isInbound: true });
+  growTree(graph, search.inbound, { ...inboundOptions, arcCosts, startZone, isInbound: true });
 }
 
 /** The best closing arcs by an estimate that ignores repeats and takes the loop as a triangle. */
@@ -130,16 +131,16 @@ export function findLoops(
     targetM,
     maxLegM: reachM * MAX_LEG_SHARE,
     arcCosts: graph.arcCosts.slice(),
-    outbound: createLoopTree(graph),
-    onward: createLoopTree(graph),
-    inbound: createLoopTree(graph),
+    outbound: createMeasuredTree(graph),
+    onward: createMeasuredTree(graph),
+    inbound: createMeasuredTree(graph),
   };
   growTree(graph, search.outbound, {
     seeds: getSeedsAt(graph, start, false),
     arcCosts: graph.arcCosts,
     isInbound: false,
     maxLengthM: reachM * OUTBOUND_SHARE.max,
-    start,
+    startZone: getPrivateZone(graph, start),
   });
   return selectViaVertices(graph, search.outbound, reachM, random)
     .flatMap((via) => findLoopsThrough(search, via))

@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@hoofway/core';
 import type { Graph } from '../graph/graph';
-import type { LoopTree } from './growTree';
+import type { MeasuredTree } from '../search/growTree';
 
 const VIA_COUNT = 7;
 /** The outbound leg takes this share of the loop's length. */
@@ -8,7 +8,7 @@ export const OUTBOUND_SHARE = { min: 0.15, max: 0.35 };
 const COST_WEIGHT = 0.25;
 
 /** True if an edge other than the tree's own leads on from `vertex`, so it is on no dead end. */
-function isOnCycle(graph: Graph, { parentArcs, isSettled }: LoopTree, vertex: number): boolean {
+function isOnCycle(graph: Graph, { parentArcs, isSettled }: MeasuredTree, vertex: number): boolean {
   const { searchOffsets, searchArcs, arcTails, arcCosts } = graph;
   for (let offset = searchOffsets[vertex]; offset < searchOffsets[vertex + 1]; offset++) {
     const arc = searchArcs[offset];
@@ -25,7 +25,7 @@ function isOnCycle(graph: Graph, { parentArcs, isSettled }: LoopTree, vertex: nu
  */
 export function selectViaVertices(
   graph: Graph,
-  tree: LoopTree,
+  tree: MeasuredTree,
   targetM: number,
   random: () => number,
 ): number[] {

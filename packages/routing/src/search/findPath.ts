@@ -7,6 +7,7 @@ import {
   type EdgePosition,
   type Path,
 } from './edgePosition';
+import { createCostEstimator } from './landmarks';
 import {
   createSearchTree,
   getPrivateZone,
@@ -25,25 +26,6 @@ function getEmptyTree(graph: Graph): SearchTree {
   return tree;
 }
 
-function createHeuristic(graph: Graph, to: EdgePosition) {
-  const { vertexPositionsM, arcTails } = graph;
-  const [a, b] = getArcsAt(to).map((arc) => arcTails[arc]);
-  const ax = vertexPositionsM[2 * a],
-    ay = vertexPositionsM[2 * a + 1];
-  const bx = vertexPositionsM[2 * b],
-    by = vertexPositionsM[2 * b + 1];
-  return (vertex: number) => {
-    const x = vertexPositionsM[2 * vertex],
-      y = vertexPositionsM[2 * vertex + 1];
-    return Math.sqrt(
-      Math.min(
-        (x - ax) * (x - ax) + (y - ay) * (y - ay),
-        (x - bx) * (x - bx) + (y - by) * (y - by),
-      ),
-    );
-  };
-}
-
 /** The path that stays on the edge of both positions, with cost Infinity if there is none. */
 function findDirectPath(graph: Graph, from: EdgePosition, to: EdgePosition) {
   const arc = 2 * from.edge + (to.lengthFraction < from.lengthFraction ? 1 : 0);
@@ -58,7 +40,7 @@ export function findPath(graph: Graph, from: EdgePosition, to: EdgePosition): Pa
   const tree = getEmptyTree(graph);
   const { costs, parentArcs, isSettled } = tree;
   const queue = new FlatQueue<number>();
-  const estimateCost = createHeuristic(graph, to);
+  const estimateCost = createCostEstimator(graph, to.edge);
   const startZone = getPrivateZone(graph, from);
   const endZone = getPrivateZone(graph, to);
 

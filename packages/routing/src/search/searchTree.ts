@@ -1,7 +1,7 @@
-import { getEdgeZone, getVertexCount, PUBLIC_ZONE, type GraphData } from '../graph/graph';
+import { getEdgeZone, getVertexCount, PUBLIC_ZONE, type SearchGraph } from '../graph/graph';
 import type { EdgePosition } from './edgePosition';
 
-const NO_ZONE = -1;
+export const NO_ZONE = -1;
 
 /** The result of a search, per vertex. Reusable: a search resets it. */
 export interface SearchTree {
@@ -12,7 +12,7 @@ export interface SearchTree {
   isSettled: Uint8Array;
 }
 
-export function createSearchTree(graph: GraphData): SearchTree {
+export function createSearchTree(graph: SearchGraph): SearchTree {
   const vertexCount = getVertexCount(graph);
   return {
     costs: new Float64Array(vertexCount),
@@ -27,7 +27,11 @@ export function resetSearchTree({ costs, isSettled }: SearchTree): void {
 }
 
 /** The arcs from the tree's root to `vertex`. */
-export function traceArcs(graph: GraphData, { parentArcs }: SearchTree, vertex: number): number[] {
+export function traceArcs(
+  graph: SearchGraph,
+  { parentArcs }: SearchTree,
+  vertex: number,
+): number[] {
   const arcs: number[] = [];
   let arc = parentArcs[vertex];
   for (; arc >= 0; arc = parentArcs[graph.arcTails[arc]]) arcs.push(arc);
@@ -36,7 +40,7 @@ export function traceArcs(graph: GraphData, { parentArcs }: SearchTree, vertex: 
 }
 
 /** The private zone that holds `position`, or a value that matches no zone. */
-export function getPrivateZone(graph: GraphData, position: EdgePosition): number {
+export function getPrivateZone(graph: SearchGraph, position: EdgePosition): number {
   const zone = getEdgeZone(graph, position.edge);
   return zone === PUBLIC_ZONE ? NO_ZONE : zone;
 }

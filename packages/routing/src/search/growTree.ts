@@ -1,19 +1,9 @@
 import FlatQueue from 'flatqueue';
-import { getVertexCount, type Graph } from '../graph/graph';
-import {
-  getArcFraction,
-  getArcsAt,
-  getPartialCost,
-  type EdgePosition,
-} from '../search/edgePosition';
-import {
-  createSearchTree,
-  getPrivateZone,
-  resetSearchTree,
-  type SearchTree,
-} from '../search/searchTree';
+import { getVertexCount, type SearchGraph } from '../graph/graph';
+import { getArcFraction, getArcsAt, getPartialCost, type EdgePosition } from './edgePosition';
+import { createSearchTree, resetSearchTree, type SearchTree } from './searchTree';
 
-export interface LoopTree extends SearchTree {
+export interface MeasuredTree extends SearchTree {
   lengthsM: Float32Array;
   /** The vertices that the last search reached, cheapest first. */
   vertices: number[];
@@ -32,17 +22,21 @@ export interface TreeOptions {
   /** An inbound tree holds the paths to its root: its arcs are ridden in reverse. */
   isInbound: boolean;
   maxLengthM: number;
-  /** The loop's start, whose private zone is the only one that a path may use. */
-  start: EdgePosition;
+  /** The only private zone that a path may leave. A path never enters one. */
+  startZone: number;
 }
 
-export function createLoopTree(graph: Graph): LoopTree {
+export function createMeasuredTree(graph: SearchGraph): MeasuredTree {
   const lengthsM = new Float32Array(getVertexCount(graph));
   return { ...createSearchTree(graph), lengthsM, vertices: [] };
 }
 
 /** The seeds of a tree whose root is `position`. */
-export function getSeedsAt(graph: Graph, position: EdgePosition, isInbound: boolean): TreeSeed[] {
+export function getSeedsAt(
+  graph: SearchGraph,
+  position: EdgePosition,
+  isInbound: boolean,
+): TreeSeed[] {
   return getArcsAt(position).map((arc) => {
     const fraction = 1 - getArcFraction(position, arc);
     return {
@@ -54,12 +48,11 @@ export function getSeedsAt(graph: Graph, position: EdgePosition, isInbound: bool
 }
 
 /** Fills `tree` by Dijkstra's algorithm, extending no path that is longer than `maxLengthM`. */
-export function growTree(graph: Graph, tree: LoopTree, options: TreeOptions): void {
+export function growTree(graph: SearchGraph, tree: MeasuredTree, options: TreeOptions): void {
   const { arcTails, edgeLengthsM, searchOffsets, searchArcs, vertexZones } = graph;
   const { costs, parentArcs, lengthsM, isSettled } = tree;
-  const { arcCosts, maxLengthM } = options;
+  const { arcCosts, maxLengthM, startZone } = options;
   const reversalBit = options.isInbound ? 1 : 0;
-  const startZone = getPrivateZone(graph, options.start);
   const queue = new FlatQueue<number>();
   resetSearchTree(tree);
   tree.vertices = [];
