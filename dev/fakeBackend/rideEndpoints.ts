@@ -69,12 +69,14 @@ export function createRideEndpoints(getTimeMs: () => number) {
       return createErrorResponse(409, 'index_gap', { lastSyncedIndex: ride.points.length - 1 });
     }
     const newPoints = batch.points.slice(knownCount);
-    if (ride.isFinished && (newPoints.length > 0 || batch.state !== 'finished')) {
+    const isHeartbeat = batch.points.length === 0 && batch.state !== 'finished';
+    if (!ride.isFinished) {
+      ride.points.push(...newPoints);
+      ride.lastBatch = batch;
+      ride.isFinished = batch.state === 'finished';
+    } else if (newPoints.length > 0 || isHeartbeat) {
       return createErrorResponse(409, 'ride_finished');
     }
-    ride.points.push(...newPoints);
-    ride.lastBatch = batch;
-    ride.isFinished = batch.state === 'finished';
     const lastSyncedIndex = ride.points.length - 1;
     return { status: 200, body: { lastSyncedIndex, deliveries: getDeliveries(ride) } };
   }
@@ -86,11 +88,11 @@ export function createRideEndpoints(getTimeMs: () => number) {
       ride.alarmStatusById.set(alarmId, 'open');
       sendMessages(ride.shareToken, recipients, 'alarm', alarmId);
     }
-    const deliveries = getDeliveries(ride);
+    const result = { deliveries: getDeliveries(ride), locationDescription: null };
     if (recipients.every(({ email }) => unsubscribedAddresses.has(email))) {
-      return createErrorResponse(422, 'no_alarm_recipient', { deliveries });
+      return createErrorResponse(422, 'no_alarm_recipient', result);
     }
-    return { status: 200, body: { deliveries, locationDescription: null } };
+    return { status: 200, body: result };
   }
 
   function postCancel(ride: FakeRide, body: unknown): FakeResponse {
@@ -148,7 +150,7 @@ export function createRideEndpoints(getTimeMs: () => number) {
     if (isTestMessage) return postTestMessage(body);
     const ride = getOrCreateRide(shareToken, deviceId);
     if (ride.deviceId !== deviceId) return createErrorResponse(403, 'forbidden');
-    if (ride.isDeleted && method !== 'DELETE') return createErrorResponse(410, 'ride_deleted');
+    if (ride.isDeleted) return createErrorResponse(410, 'ride_deleted');
     return rideHandler(ride, body);
   }
 

@@ -8,7 +8,6 @@ import {
   setIsOnline,
 } from '../../store/deviceSlice';
 import { addRideSummary } from '../../store/historySlice';
-import { selectOutbox } from '../../store/outboxSlice';
 import { PERSISTED_KEYS } from '../../store/persistConfig';
 import { createProfile, selectProfile, setDeviceToken } from '../../store/profileSlice';
 import {
@@ -89,13 +88,10 @@ export function startLifecycle(
   async function repeatFailedReads(): Promise<void> {
     const state = store.getState();
     if (selectStorageStatus(state) !== 'readFailed') return;
-    // An alarm that was raised under the substitute id can only be cancelled under that id.
-    const canChangeDeviceId = selectOutbox(state).openAlarm === null;
-    const isDeviceIdUnread = selectAreaStatus(state, 'deviceId') === 'readFailed';
     await Promise.all([
       ...PERSISTED_KEYS.map(persistence.reloadKey),
       selectAreaStatus(state, 'database') === 'readFailed' && database.checkStatus(),
-      isDeviceIdUnread && canChangeDeviceId && deviceIdStore.reloadDeviceId(),
+      selectAreaStatus(state, 'deviceId') === 'readFailed' && deviceIdStore.reloadDeviceId(),
     ]);
     await resumeFromStoredState();
   }

@@ -11,19 +11,21 @@ export function createDeviceIdStore(
   { random, secureStorage }: Pick<DeviceAdapters, 'random' | 'secureStorage'>,
   reportStatus: (status: StorageStatus) => void,
 ) {
-  // Becomes the device id if none is stored, and stands in for one that cannot be read.
+  // Becomes the device id if none is stored, and substitutes for one that cannot be read.
   const newId = createToken(random);
+  let isSubstitute = false;
+  let isSubstitutePinned = false;
 
   async function loadDeviceId(): Promise<string> {
-    let failureStatus: StorageStatus = 'readFailed';
+    isSubstitute = true;
     try {
       const storedId = await secureStorage.getItem(STORAGE_KEY);
-      failureStatus = 'writeFailed';
+      isSubstitute = false;
       if (storedId === null) await secureStorage.setItem(STORAGE_KEY, newId);
       reportStatus('ok');
       return storedId ?? newId;
     } catch {
-      reportStatus(failureStatus);
+      reportStatus(isSubstitute ? 'readFailed' : 'writeFailed');
       return newId;
     }
   }
@@ -34,7 +36,11 @@ export function createDeviceIdStore(
     /** Never rejects. */
     getDeviceId: () => deviceId,
     async reloadDeviceId(): Promise<void> {
-      await (deviceId = loadDeviceId());
+      if (!isSubstitutePinned) await (deviceId = loadDeviceId());
+    },
+    /** Keeps a substitute id for the rest of the process, if one is in use. */
+    pinDeviceId(): void {
+      isSubstitutePinned = isSubstitute;
     },
   };
 }

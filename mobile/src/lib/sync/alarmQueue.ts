@@ -10,7 +10,7 @@ import {
   type QueuedCancel,
   type RideUpload,
 } from '../../store/outboxSlice';
-import { selectActiveRideId, selectActiveUpload } from '../../store/rideSelectors';
+import { selectActiveUpload } from '../../store/rideSelectors';
 import type { Services } from '../runtime/services';
 import { createToken } from '../storage/token';
 import { createIntervalSchedule } from './intervalSchedule';
@@ -24,37 +24,49 @@ const RETRY_INTERVAL_MS = 30 * SECOND_MS;
  * either order, so no request waits for another request or for a storage write.
  */
 export function createAlarmQueue(services: Services) {
-  const { adapters, store, persistence, ridesApi } = services;
+  const { adapters, store, persistence, deviceIdStore, ridesApi } = services;
   const schedule = createIntervalSchedule(adapters.clock);
 
+  async function handleAlarmError(error: unknown, alarmId: string, upload: RideUpload) {
+    const isOpen = selectOutbox(store.getState()).openAlarm?.details.alarmId === alarmId;
+    if (!isOpen || !findCurrentUpload(services, upload)) return;
+    if (error instanceof ApiError && error.code === 'no_alarm_recipient') {
+      store.dispatch(setAlarmResult({ alarmId, status: 'noRecipient', locationDescription: null }));
+    } else if (isTokenRejected(error) && schedule.claimRun('renewal', RETRY_INTERVAL_MS)) {
+      const shareToken = createToken(adapters.random);
+      store.dispatch(renewShareToken({ rideId: upload.rideId, shareToken }));
+      await Promise.all([persistence.flush(), sendAlarmIfDue()]);
+    }
+  }
+
   async function sendAlarm(alarm: OpenAlarm, upload: RideUpload): Promise<void> {
-    const { rideId } = upload;
     const { alarmId } = alarm.details;
-    store.dispatch(setUploadProgress({ rideId, disclosedAlarmId: alarmId }));
+    store.dispatch(setUploadProgress({ rideId: upload.rideId, disclosedAlarmId: alarmId }));
     try {
       const request = createAlarmRequest(store.getState(), alarm, upload);
-      const { deliveries, locationDescription } = await ridesApi.postAlarm(
-        upload.shareToken,
-        request,
-      );
+      const response = await ridesApi.postAlarm(upload.shareToken, request);
+      // Only the id that raised an alarm can cancel it.
+      deviceIdStore.pinDeviceId();
       if (!findCurrentUpload(services, upload)) return;
-      recordResponse(services, upload, deliveries);
+      recordResponse(services, upload, response.deliveries);
+      const { locationDescription } = response;
       store.dispatch(setAlarmResult({ alarmId, status: 'accepted', locationDescription }));
     } catch (error) {
-      const isActive = selectActiveRideId(store.getState()) === rideId;
-      if (!isActive || !findCurrentUpload(services, upload)) return;
-      if (isTokenRejected(error)) {
-        store.dispatch(renewShareToken({ rideId, shareToken: createToken(adapters.random) }));
-      } else if (error instanceof ApiError && error.code === 'no_alarm_recipient') {
-        store.dispatch(
-          setAlarmResult({ alarmId, status: 'noRecipient', locationDescription: null }),
-        );
-      }
+      await handleAlarmError(error, alarmId, upload);
     }
     await persistence.flush();
   }
 
-  async function sendCancel({ shareToken, alarmId }: QueuedCancel): Promise<void> {
+  async function sendAlarmIfDue(): Promise<void> {
+    const { openAlarm } = selectOutbox(store.getState());
+    const upload = selectActiveUpload(store.getState());
+    if (!openAlarm || !upload || openAlarm.status === 'accepted') return;
+    const jobKey = `alarm ${openAlarm.details.alarmId} ${upload.shareToken}`;
+    if (schedule.claimRun(jobKey, RETRY_INTERVAL_MS)) await sendAlarm(openAlarm, upload);
+  }
+
+  async function sendCancelIfDue({ shareToken, alarmId }: QueuedCancel): Promise<void> {
+    if (!schedule.claimRun(`cancel ${alarmId}`, RETRY_INTERVAL_MS)) return;
     try {
       await ridesApi.postAlarmCancel(shareToken, alarmId);
     } catch (error) {
@@ -69,19 +81,8 @@ export function createAlarmQueue(services: Services) {
 
     /** Resolves when the requests that this call started have settled. Never rejects. */
     async sendDueRequests(): Promise<void> {
-      const { openAlarm, cancels } = selectOutbox(store.getState());
-      const upload = selectActiveUpload(store.getState());
-      const requests: Promise<void>[] = [];
-      if (openAlarm && upload && openAlarm.status !== 'accepted') {
-        const jobKey = `alarm ${openAlarm.details.alarmId} ${upload.shareToken}`;
-        if (schedule.claimRun(jobKey, RETRY_INTERVAL_MS))
-          requests.push(sendAlarm(openAlarm, upload));
-      }
-      for (const cancel of cancels) {
-        const jobKey = `cancel ${cancel.alarmId}`;
-        if (schedule.claimRun(jobKey, RETRY_INTERVAL_MS)) requests.push(sendCancel(cancel));
-      }
-      await Promise.all(requests);
+      const { cancels } = selectOutbox(store.getState());
+      await Promise.all([sendAlarmIfDue(), ...cancels.map(sendCancelIfDue)]);
     },
   };
 }

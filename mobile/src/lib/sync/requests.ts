@@ -76,20 +76,19 @@ export function createRideRequest(
   return request;
 }
 
-/** `points` start at index `upload.lastSyncedIndex + 1`. */
+/** `points` start at index `upload.lastSyncedIndex + 1`; `hasMore` is true if others follow. */
 export function createPointBatch(
   state: RootState,
   { details, summary, lastSyncedIndex }: RideUpload,
-  points: TrackPoint[],
+  { points, hasMore }: { points: TrackPoint[]; hasMore: boolean },
   nowMs: number,
 ): PointBatch {
   const batch = { riderName: details.riderName, points, lastSyncedIndex };
   const ride = selectActiveRide(state);
   if (summary || !ride) {
-    const isLastBatch = lastSyncedIndex + 1 + points.length >= (summary?.pointCount ?? 0);
     return {
       ...batch,
-      state: isLastBatch ? 'finished' : 'recording',
+      state: hasMore ? 'recording' : 'finished',
       distanceM: summary?.distanceM,
     };
   }

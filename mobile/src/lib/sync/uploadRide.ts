@@ -56,8 +56,11 @@ async function sendBatch(
   const fromIndex = lastSyncedIndex + 1;
   const toIndex = Math.min(pointCount, fromIndex + maxPointCount);
   // With an unreadable track the batch is still a heartbeat with the newest position.
-  const points = await rideStorage.loadTrack(rideId, fromIndex, toIndex).catch(() => []);
-  const batch = createPointBatch(state, upload, points, adapters.clock.getTimeMs());
+  const content = await rideStorage.loadTrack(rideId, fromIndex, toIndex).then(
+    (points) => ({ points, hasMore: points.length > 0 && fromIndex + points.length < pointCount }),
+    () => ({ points: [], hasMore: fromIndex < pointCount }),
+  );
+  const batch = createPointBatch(state, upload, content, adapters.clock.getTimeMs());
   if (batch.countdown && selectIsOnline(state)) {
     store.dispatch(setUploadProgress({ rideId, disclosedAlarmId: batch.countdown.alarmId }));
   }

@@ -1,4 +1,4 @@
-import { offsetPoint, SECOND_MS, type Contact } from '@hoofway/core';
+import { offsetPoint, SECOND_MS, type Contact, type LatLon } from '@hoofway/core';
 import { createFakeBackend } from '../../../../../dev/fakeBackend/createFakeBackend';
 import { createFakeClock } from '../../../../../dev/fakes/clock';
 import {
@@ -51,6 +51,9 @@ export async function launchPhone(options: FakeDeviceOptions = {}) {
     device,
     runtime: createRuntime(device.adapters),
     getPosition: () => position,
+    setPosition(newPosition: LatLon) {
+      position = newPosition;
+    },
     rideNorth: (durationSec: number) => emitFixes(durationSec, 0, STEP_M),
     rideEast: (durationSec: number) => emitFixes(durationSec, STEP_M, 0),
     standStill: (durationSec: number) => emitFixes(durationSec, 0, 0),
