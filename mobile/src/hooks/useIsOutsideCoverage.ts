@@ -4,9 +4,9 @@ import { selectIsOnline } from '../store/deviceSlice';
 import { useAppSelector } from './useAppStore';
 import { useRuntime } from './useRuntime';
 
-/** True once the server is known to have no map at `position`, and the phone has none either. */
+/** True once the server is known to have no map at `position`. */
 export function useIsOutsideCoverage(position: LatLon | null): boolean {
-  const { api, offlineMaps } = useRuntime();
+  const { api } = useRuntime();
   const isOnline = useAppSelector(selectIsOnline);
   const [regions, setRegions] = useState<RegionInfo[] | null>(null);
   useEffect(() => {
@@ -14,6 +14,6 @@ export function useIsOutsideCoverage(position: LatLon | null): boolean {
     if (isOnline) api.getRegions().then(setRegions, () => undefined);
   }, [api, isOnline]);
 
-  if (!position || !regions || offlineMaps.isCovered(position)) return false;
+  if (!position || !regions) return false;
   return !regions.some(({ bounds }) => containsPoint(bounds, position));
 }

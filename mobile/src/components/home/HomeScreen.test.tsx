@@ -1,0 +1,96 @@
+import { act, screen } from '@testing-library/react-native';
+import { selectActiveRide } from '../../store/rideSelectors';
+import { renderApp, STABLE } from '../../testing/renderApp';
+import { getHeading, pressButton } from '../../testing/userActions';
+
+const getRide = (app) => selectActiveRide(app.runtime.store.getState());
+
+test('shows the rider and the stable on the map', async () => {
+  const app = await renderApp();
+  await act(() => app.device.location.emitPosition(STABLE));
+  expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Stable')).toBeOnTheScreen();
+});
+
+test('names who gets the alarm', async () => {
+  await renderApp();
+  expect(screen.getByText('Alarm goes to Tom')).toBeOnTheScreen();
+});
+
+test('a banner leads to Contacts when no contact is set', async () => {
+  const app = await renderApp({ contacts: [] });
+  await pressButton(app, 'Add a contact');
+  expect(getHeading('No contacts yet')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ foregroundLocation: 'blocked' }, /needs your location/],
+  [{ backgroundLocation: 'blocked' }, /Tracking stops when the screen is off/],
+  [{ isLocationPrecise: false }, /precise location/],
+  [{ isLocationServiceEnabled: false }, /Location is switched off/],
+])('a banner explains %o and opens the system settings', async (permissions, expected) => {
+  const app = await renderApp({
+    prepare: ({ device, runtime }) => {
+      device.permissions.setPermissions(permissions);
+      return runtime.refreshDeviceStatus();
+    },
+  });
+  await pressButton(app, expected);
+  expect(app.device.outputs.getEntries('openSystemSettings')).toHaveLength(1);
+});
+
+test('says when the phone is offline', async () => {
+  await renderApp({ prepare: ({ device }) => device.network.setOnline(false) });
+  expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
+});
+
+test('says when the rider is outside coverage', async () => {
+  await renderApp({
+    prepare: ({ backend }) =>
+      backend.setHandler('GET /regions', () => ({ status: 200, body: { regions: [] } })),
+  });
+  expect(screen.getByRole('alert')).toHaveTextContent(/no map for this area/);
+});
+
+test('one tap starts a ride with the alarm on', async () => {
+  const app = await renderApp();
+  await pressButton(app, 'Start ride');
+  expect(getRide(app)).toMatchObject({ phase: 'recording', alarmEnabled: true });
+});
+
+test('without a contact, a ride starts only without the alarm', async () => {
+  const app = await renderApp({ contacts: [] });
+  await pressButton(app, 'Start ride');
+  await pressButton(app, 'Start without alarm');
+  expect(getRide(app).alarmEnabled).toBe(false);
+});
+
+test('a ride cannot start without location permission', async () => {
+  const app = await renderApp();
+  app.device.permissions.setPermissions({ foregroundLocation: 'blocked' });
+  await pressButton(app, 'Start ride');
+  expect(getHeading('Location is needed')).toBeOnTheScreen();
+  expect(getRide(app)).toBeNull();
+});
+
+test.each([
+  [{ levelPct: 12 }, /battery is low/],
+  [{ isLowPowerMode: true }, /Power saving is on/],
+])('warns before a ride with battery status %o', async (status, expected) => {
+  const app = await renderApp();
+  app.device.battery.setStatus(status);
+  await pressButton(app, 'Start ride');
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('Home to stable opens the stable setup when none is set', async () => {
+  const app = await renderApp({ stable: null });
+  await pressButton(app, 'Home to stable');
+  expect(getHeading('Your stable')).toBeOnTheScreen();
+});
+
+test('Home to stable starts a recorded ride towards the stable', async () => {
+  const app = await renderApp();
+  await pressButton(app, 'Home to stable');
+  expect(getRide(app).guidance.stable).toEqual(STABLE);
+});
