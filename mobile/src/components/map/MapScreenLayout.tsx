@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing, touchTargets } from '../../constants/theme';
@@ -20,6 +20,9 @@ interface MapScreenLayoutProps {
 
 /** A map above a panel that grows with its content, and scrolls once the map would get too small. */
 export function MapScreenLayout({ map, toolbar, tools, footer, children }: MapScreenLayoutProps) {
+  const [contentHeight, setContentHeight] = useState(0);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const isContentCut = Math.round(contentHeight) > Math.round(visibleHeight);
   const toolbarTop = useSafeAreaInsets().top + spacing.sm;
   const insets = {
     top: toolbarTop + touchTargets.minimum,
@@ -38,6 +41,10 @@ export function MapScreenLayout({ map, toolbar, tools, footer, children }: MapSc
         <ScrollView
           alwaysBounceVertical={false}
           indicatorStyle="white"
+          persistentScrollbar
+          onContentSizeChange={(_, height) => setContentHeight(height)}
+          onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+          style={[styles.scrollView, isContentCut && styles.cutScrollView]}
           contentContainerStyle={styles.content}
         >
           {children}
@@ -65,5 +72,8 @@ const styles = StyleSheet.create({
   },
   tools: { alignSelf: 'flex-end', gap: spacing.sm },
   panel: { maxHeight: '56%' },
-  content: { gap: spacing.md },
+  // It spans the panel's width, so that the scroll bar and the rule lie outside the content.
+  scrollView: { marginHorizontal: -spacing.lg },
+  cutScrollView: { boxShadow: `0 1px 0 ${colors.border}` },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

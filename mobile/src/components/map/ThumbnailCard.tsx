@@ -7,14 +7,12 @@ import { Card } from '../common/Card';
 import { IconLabel } from '../common/IconLabel';
 import { Touchable } from '../common/Touchable';
 
-const TITLE_MAX_FONT_SCALE = 1.5;
-
 interface ThumbnailCardProps {
   thumbnail: ReactNode;
   title: string;
   subtitle: string;
   facts: { icon: LucideIcon; text: string }[];
-  /** A control of its own beside the card's button. */
+  /** An icon button in the top right corner. */
   trailing?: ReactNode;
   onPress: () => void;
 }
@@ -36,8 +34,9 @@ export function ThumbnailCard({
         <View style={styles.text}>
           <AppText
             variant="bodyStrong"
-            numberOfLines={3}
-            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+            numberOfLines={4}
+            style={!!trailing && styles.titleBesideButton}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -63,21 +62,21 @@ export function ThumbnailCard({
           </View>
         </View>
       </Touchable>
-      {trailing}
+      <View style={styles.trailing}>{trailing}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.xs },
+  card: { padding: 0 },
   button: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
-    paddingRight: spacing.xs,
   },
+  titleBesideButton: { marginRight: spacing.section },
+  trailing: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   text: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: spacing.xs },
 });

@@ -1,7 +1,5 @@
 import { getDistanceM, type LatLon } from '@hoofway/core';
-import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
-import Play from 'lucide-react-native/icons/play';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors } from '../../constants/theme';
 import { MARKER_SIZE, type MapMarker } from '../../types/mapView';
@@ -38,7 +36,7 @@ export function createStartMarker(position: LatLon): MapMarker {
     id: 'start',
     label: 'Start point',
     position,
-    content: <MarkerDisc diameter={32} fillColor="route" icon={Play} />,
+    content: <MarkerDisc diameter={38} fillColor="route" text="A" />,
   };
 }
 
@@ -56,7 +54,7 @@ export function createEndMarker(position: LatLon): MapMarker {
     id: 'end',
     label: 'End point',
     position,
-    content: <MarkerDisc diameter={32} fillColor="background" icon={Flag} />,
+    content: <MarkerDisc diameter={38} fillColor="background" text="B" />,
   };
 }
 

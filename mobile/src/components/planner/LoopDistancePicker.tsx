@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {
@@ -38,7 +38,13 @@ export function LoopDistancePicker({ distanceM, onChange }: LoopDistancePickerPr
 
   return (
     <View style={styles.row}>
-      <View role="radiogroup" aria-label="Loop length" style={[styles.row, styles.chips]}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Loop length"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
         {listLoopLengths(selectedLength, units).map((length) => (
           <Chip
             key={length}
@@ -47,7 +53,7 @@ export function LoopDistancePicker({ distanceM, onChange }: LoopDistancePickerPr
             onPress={() => selectLength(length)}
           />
         ))}
-      </View>
+      </ScrollView>
       <IconButton
         label="Other length"
         icon={Plus}
@@ -80,5 +86,5 @@ export function LoopDistancePicker({ distanceM, onChange }: LoopDistancePickerPr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  chips: { flex: 1, flexWrap: 'wrap' },
+  chips: { flexGrow: 1, gap: spacing.xs },
 });

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useStartRide } from '../../hooks/useStartRide';
 import type { RouteSummary } from '../../types/models';
@@ -34,8 +35,10 @@ export function PlanActions({
 }: PlanActionsProps) {
   const { routes } = useRuntime();
   const { startRide, startRideSheet } = useStartRide();
+  const hasIcons = !useIsNarrowForText();
   const [openSheet, setOpenSheet] = useState<'save' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const saveIcon = savedSummary ? BookmarkCheck : Bookmark;
   const identity = { routeId: savedSummary?.id ?? null, routeName: savedSummary?.name ?? null };
 
   return (
@@ -47,7 +50,7 @@ export function PlanActions({
       />
       <Button
         label={savedSummary ? 'Saved' : 'Save'}
-        icon={savedSummary ? BookmarkCheck : Bookmark}
+        icon={hasIcons ? saveIcon : undefined}
         variant="secondary"
         disabled={!route || !!savedSummary}
         onPress={() => setOpenSheet('save')}
@@ -55,7 +58,7 @@ export function PlanActions({
       />
       <Button
         label="Start ride"
-        icon={Play}
+        icon={hasIcons ? Play : undefined}
         disabled={!route}
         onPress={() => route && startRide({ type: 'route', route, ...identity })}
         style={styles.startButton}

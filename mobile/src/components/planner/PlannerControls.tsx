@@ -7,6 +7,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { getDefaultLoopDistanceM } from '../../lib/planner/loopDistances';
 import {
   isPlanComplete,
@@ -20,11 +21,6 @@ import { IconButton } from '../common/IconButton';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { PlaceSearchSheet } from '../places/PlaceSearchSheet';
 
-const MODE_OPTIONS = [
-  { value: 'pointToPoint', label: 'Point to point' },
-  { value: 'loop', label: 'Loop' },
-] as const;
-
 interface PlannerToolbarProps {
   plan: Plan;
   defaultStart: LatLon | null;
@@ -35,7 +31,13 @@ interface PlannerToolbarProps {
 /** Back, the planning mode, and the place search. */
 export function PlannerToolbar({ plan, defaultStart, onAction, onAddPoint }: PlannerToolbarProps) {
   const units = useAppSelector(selectUnits);
+  const isNarrow = useIsNarrowForText();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  const modeOptions = [
+    { value: 'pointToPoint', label: isNarrow ? 'A to B' : 'Point to point' },
+    { value: 'loop', label: 'Loop' },
+  ] as const;
 
   function selectMode(mode: Plan['mode']) {
     onAction(
@@ -50,7 +52,7 @@ export function PlannerToolbar({ plan, defaultStart, onAction, onAddPoint }: Pla
       <IconButton label="Back" icon={ChevronLeft} variant="dark" onPress={navigateBack} />
       <SegmentedControl
         label="Kind of route"
-        options={MODE_OPTIONS}
+        options={modeOptions}
         value={plan.mode}
         onChange={selectMode}
         style={styles.modes}

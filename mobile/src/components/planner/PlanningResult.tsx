@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { COMPACT_MAX_FONT_SCALE } from '../../constants/theme';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -17,6 +18,7 @@ interface PlanningResultProps {
 
 /** The panel's content for a complete plan: progress, the failure, or the route's figures. */
 export function PlanningResult({ planning, routeName, onUndo }: PlanningResultProps) {
+  const isNarrow = useIsNarrowForText();
   if (planning.status === 'failed') {
     const { title, message, remedy } = planning.failure;
     return (
@@ -50,7 +52,7 @@ export function PlanningResult({ planning, routeName, onUndo }: PlanningResultPr
   const pager = routeCount > 1 && (
     <Pager
       pageName="loop"
-      positionText={`${routeIndex + 1} of ${routeCount}`}
+      positionText={isNarrow ? undefined : `${routeIndex + 1} of ${routeCount}`}
       hasPrevious={routeIndex > 0}
       hasNext={routeIndex < routeCount - 1}
       onStep={(step) => selectRoute(routeIndex + step)}
@@ -61,7 +63,7 @@ export function PlanningResult({ planning, routeName, onUndo }: PlanningResultPr
       <PanelHeading title={routeName} trailing={pager} />
       <RouteFigures route={route} />
       <AppText variant="small" color="textMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-        The map can be out of date. Signs on the ground win.
+        Signs on the ground win over the map.
       </AppText>
     </>
   );

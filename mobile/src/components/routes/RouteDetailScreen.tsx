@@ -25,7 +25,13 @@ import { createHazardMarkers } from './hazardMarkers';
 import { RouteFigures } from './RouteFigures';
 import { RouteOptionsSheet } from './RouteOptionsSheet';
 
-function RouteDetail({ summary }: { summary: RouteSummary }) {
+interface RouteDetailProps {
+  summary: RouteSummary;
+  /** What a GPX import that has just finished left out. */
+  importNotice: string | undefined;
+}
+
+function RouteDetail({ summary, importNotice }: RouteDetailProps) {
   const { id, name, createdAt, unpavedPct } = summary;
   const { routes } = useRuntime();
   const stable = useAppSelector(selectStable);
@@ -65,6 +71,7 @@ function RouteDetail({ summary }: { summary: RouteSummary }) {
       }
     >
       <PanelHeading title={name} subtitle={`Saved ${format(createdAt, 'd MMMM yyyy')}`} />
+      {!!importNotice && <Banner tone="caution" message={importNotice} />}
       {result.status === 'loading' && <FiguresSkeleton label="Loading the route" />}
       {result.status === 'failed' && (
         <Banner
@@ -90,11 +97,11 @@ function RouteDetail({ summary }: { summary: RouteSummary }) {
 }
 
 export function RouteDetailScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, importNotice } = useLocalSearchParams<{ id: string; importNotice?: string }>();
   const storedSummary = useAppSelector((state) => selectRouteSummary(state, id));
   // A deletion removes the summary before it succeeds or fails; the screen must outlast it.
   const [initialSummary] = useState(storedSummary);
   const summary = storedSummary ?? initialSummary;
   if (!summary) return <MissingItemScreen icon={RouteIcon} itemName="Route" />;
-  return <RouteDetail summary={summary} />;
+  return <RouteDetail summary={summary} importNotice={importNotice} />;
 }

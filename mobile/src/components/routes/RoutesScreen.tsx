@@ -7,6 +7,7 @@ import { spacing } from '../../constants/theme';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { GpxError } from '../../lib/gpx/gpxError';
 import { importGpxRoute } from '../../lib/gpx/importRoute';
@@ -32,24 +33,35 @@ export function RoutesScreen() {
   const { filePicker } = useAdapters();
   const isOnline = useAppSelector(selectIsOnline);
 
+  const isNarrow = useIsNarrowForText();
+
   const gpxImport = useAsyncAction(async () => {
     const file = await filePicker.pickFile();
     if (!file) return;
-    const { name, route } = await importGpxRoute(file);
+    const { name, route, notice } = await importGpxRoute(file);
     const { id } = await routes.saveRoute(name, route);
-    router.push(`/routes/${id}`);
+    router.push({ pathname: '/routes/[id]', params: { id, importNotice: notice ?? '' } });
   });
 
   const actions = (
     <View style={styles.actions}>
-      <Button
-        label="Import GPX"
-        icon={FileUp}
-        variant="secondary"
-        size="small"
-        isBusy={gpxImport.isPending}
-        onPress={gpxImport.run}
-      />
+      {isNarrow ? (
+        <IconButton
+          label="Import GPX"
+          icon={FileUp}
+          disabled={gpxImport.isPending}
+          onPress={gpxImport.run}
+        />
+      ) : (
+        <Button
+          label="Import GPX"
+          icon={FileUp}
+          variant="secondary"
+          size="small"
+          isBusy={gpxImport.isPending}
+          onPress={gpxImport.run}
+        />
+      )}
       <IconButton label="Plan route" icon={Plus} variant="primary" onPress={openPlanner} />
     </View>
   );

@@ -39,12 +39,15 @@ export function clampZoom(zoom: number, maxZoom = MAX_TILE_ZOOM): number {
   return Math.min(maxZoom, Math.max(MIN_TILE_ZOOM, zoom));
 }
 
-export function padInsets({ top, right, bottom, left }: MapInsets, padding: number): MapInsets {
+export function padViewport({ size, insets }: Viewport, padding: number): Viewport {
   return {
-    top: top + padding,
-    right: right + padding,
-    bottom: bottom + padding,
-    left: left + padding,
+    size,
+    insets: {
+      top: insets.top + padding,
+      right: insets.right + padding,
+      bottom: insets.bottom + padding,
+      left: insets.left + padding,
+    },
   };
 }
 

@@ -4,7 +4,7 @@ import {
   arePointsVisible,
   getCenteredCamera,
   getFittedCamera,
-  padInsets,
+  padViewport,
   type Viewport,
 } from './camera';
 
@@ -12,7 +12,9 @@ import {
 export const MAP_ZOOMS = { district: 12, surroundings: 14, junction: 16 } as const;
 
 const MAX_FIT_ZOOM = 15;
-const FIT_PADDING = 36;
+const FIT_PADDING = 32;
+/** A point nearer than this to the view's edge has its marker cut off. */
+const REVEAL_PADDING = 20;
 
 /**
  * What the camera shows. `points` must not be empty.
@@ -29,10 +31,7 @@ export function getFocusTarget(focus: MapFocus, viewport: Viewport): CameraTarge
   const camera =
     focus.type === 'follow'
       ? getCenteredCamera(focus.point, focus.zoom, viewport)
-      : getFittedCamera(focus.points, MAX_FIT_ZOOM, {
-          size: viewport.size,
-          insets: padInsets(viewport.insets, FIT_PADDING),
-        });
+      : getFittedCamera(focus.points, MAX_FIT_ZOOM, padViewport(viewport, FIT_PADDING));
   return { ...camera, isPanOnly: false };
 }
 
@@ -87,7 +86,11 @@ export function updateCameraState(
     return { ...unmovedState, target: { ...camera, isPanOnly: true } };
   }
   if (state.isDetached && isSameFocus(state.focus, focus)) return unmovedState;
-  if (focus.type === 'reveal' && arePointsVisible(focus.points, state.restingCamera, viewport)) {
+  const innerViewport = padViewport(viewport, REVEAL_PADDING);
+  if (
+    focus.type === 'reveal' &&
+    arePointsVisible(focus.points, state.restingCamera, innerViewport)
+  ) {
     return unmovedState;
   }
   return createCameraState(focus, viewport);

@@ -1,0 +1,117 @@
+import { MAX_WAYPOINT_COUNT, type LatLon } from '@hoofway/core';
+import { tapMapAt } from '../../dev/map/mapDriver';
+import { SAMPLE_LANDMARKS } from '../../dev/sampleRegion/landmarks';
+import type { PhoneDriver } from '../harness/phoneDriver';
+import type { Scene, SceneContext } from './scene';
+
+const { stable, parallelTrack, besideSteps, outsideCoverage } = SAMPLE_LANDMARKS;
+const ROUTE_POINTS = [stable, parallelTrack.trackMidpoint, besideSteps.end];
+
+async function tapPoints(phone: PhoneDriver, points: LatLon[]) {
+  await phone.getByRole('heading', 'Where do you start?').waitFor();
+  for (const point of points) await tapMapAt(phone.page, point);
+}
+
+function waitForFigures(phone: PhoneDriver) {
+  return phone.getByRole('group', /^Distance/).waitFor();
+}
+
+async function planRoute({ phone }: SceneContext) {
+  await tapPoints(phone, ROUTE_POINTS);
+  await waitForFigures(phone);
+}
+
+async function planLoop({ phone }: SceneContext) {
+  await phone.getByRole('radio', 'Loop').click();
+  await waitForFigures(phone);
+}
+
+const plannerScenes: Scene[] = [
+  { name: 'planner-empty' },
+  { name: 'planner-start-set', run: ({ phone }) => tapPoints(phone, [parallelTrack.start]) },
+  { name: 'planner-route', run: planRoute },
+  { name: 'planner-loop', run: planLoop },
+  {
+    name: 'planner-loop-length',
+    async run(context) {
+      await planLoop(context);
+      await context.phone.tap('Other length');
+    },
+  },
+  {
+    name: 'planner-hazards',
+    async run(context) {
+      await planRoute(context);
+      await context.phone.tap(/^Hazards/);
+    },
+  },
+  {
+    name: 'planner-point-options',
+    async run(context) {
+      await planRoute(context);
+      await context.phone.tap('End point');
+    },
+  },
+  {
+    name: 'planner-waypoint-limit',
+    async run({ phone, demoData }) {
+      const { points } = demoData.routes[0].route;
+      const pointCount = MAX_WAYPOINT_COUNT + 2;
+      const getPoint = (index: number) => points[Math.floor((index * points.length) / pointCount)];
+      await tapPoints(
+        phone,
+        Array.from({ length: pointCount }, (_, index) => getPoint(index)),
+      );
+      await waitForFigures(phone);
+    },
+  },
+  {
+    name: 'planner-name-error',
+    async run(context) {
+      await planRoute(context);
+      await context.phone.tap('Save');
+      await context.phone.fill('Route name', '');
+      await context.phone.tap('Save route');
+    },
+  },
+  {
+    name: 'planner-saved',
+    async run(context) {
+      await planLoop(context);
+      await context.phone.tap('Save');
+      await context.phone.fill('Route name', context.demoData.routes[1].name);
+      await context.phone.tap('Save route');
+      await context.phone.getByRole('button', 'Saved').waitFor();
+    },
+  },
+  {
+    name: 'planner-loading',
+    async run({ phone }) {
+      await phone.page.route('**/routes', () => {});
+      await tapPoints(phone, ROUTE_POINTS);
+    },
+  },
+  {
+    name: 'planner-outside-coverage',
+    async run({ phone }) {
+      await tapPoints(phone, [stable, outsideCoverage]);
+      await phone.getByRole('heading', 'Outside the map').waitFor();
+    },
+  },
+  {
+    name: 'planner-unreachable',
+    async run({ phone }) {
+      await phone.page.route('**/routes', (route) => route.abort());
+      await tapPoints(phone, ROUTE_POINTS);
+      await phone.getByRole('button', 'Try again').waitFor();
+    },
+  },
+  { name: 'planner-offline', run: ({ phone }) => phone.setOnline(false) },
+  {
+    name: 'planner-offline-empty',
+    seedData: { routes: [], rides: [] },
+    run: ({ phone }) => phone.setOnline(false),
+  },
+];
+
+export const scenes = plannerScenes.map((scene) => ({ url: '/planner', ...scene }));
