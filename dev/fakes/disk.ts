@@ -7,7 +7,7 @@ import type {
   SqlValue,
 } from '../../mobile/src/types/adapters';
 import type { AppProcess } from './appProcess';
-import { exportDatabase, isInTransaction, openSqlJsDatabase, queryRows } from './sqlite';
+import { exportDatabase, isInTransaction, queryRows, type LoadSqlJs } from './sqlite';
 
 export type StoreName = 'storage' | 'secureStorage' | 'sqlite' | 'fileSystem';
 
@@ -104,7 +104,7 @@ function createSqlDatabase(database: Database, runAccess: RunAccess): SqlDatabas
   };
 }
 
-export function createFakeDisk(storedData: Partial<StoredData>) {
+export function createFakeDisk(storedData: Partial<StoredData>, loadSqlJs: LoadSqlJs) {
   const storage = new Map(Object.entries(storedData.storage ?? {}));
   const secureStorage = new Map(Object.entries(storedData.secureStorage ?? {}));
   const files = new Map(Object.entries(storedData.fileSystem ?? {}));
@@ -112,7 +112,8 @@ export function createFakeDisk(storedData: Partial<StoredData>) {
   const interceptors = new Set<DiskInterceptor>();
 
   async function openDatabase(name: string) {
-    const database = databases.get(name) ?? (await openSqlJsDatabase(storedData.sqlite?.[name]));
+    const sqlJs = await loadSqlJs();
+    const database = databases.get(name) ?? new sqlJs.Database(storedData.sqlite?.[name]);
     databases.set(name, database);
     return database;
   }

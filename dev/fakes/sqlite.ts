@@ -1,15 +1,7 @@
 import type { Database, SqlJsStatic } from 'sql.js';
-// The asm.js build needs no WebAssembly, which `node --jitless` lacks. Later releases deprecate it.
-import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js';
 import type { SqlValue } from '../../mobile/src/types/adapters';
 
-let sqlJs: Promise<SqlJsStatic> | undefined;
-
-/** Opens an in-memory database, empty or from the bytes of a database file. */
-export async function openSqlJsDatabase(bytes?: Uint8Array): Promise<Database> {
-  sqlJs ??= initSqlJs();
-  return new (await sqlJs).Database(bytes);
-}
+export type LoadSqlJs = () => Promise<SqlJsStatic>;
 
 export function queryRows<Row>(database: Database, sql: string, parameters: SqlValue[]): Row[] {
   const statement = database.prepare(sql, parameters);

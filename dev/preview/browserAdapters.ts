@@ -1,4 +1,11 @@
+import { Asset } from 'expo-asset';
+import initSqlJs from 'sql.js';
+import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { BundledRegionAdapter, FilePickerAdapter } from '../../mobile/src/types/adapters';
+
+export function loadWasmSqlJs() {
+  return initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
+}
 
 /** A message arrives as a new task without the 4 ms clamp of nested timeouts. */
 export function waitForMessageTask(): Promise<void> {

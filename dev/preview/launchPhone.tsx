@@ -4,10 +4,15 @@ import { createRoot } from 'react-dom/client';
 import { AppRoot } from '../../mobile/src/AppRoot';
 import { createRuntime } from '../../mobile/src/lib/runtime/createRuntime';
 import { applySeedData } from '../demo/seedData';
+import { assembleDevice } from '../fakes/assembleDevice';
 import { createFakeClock } from '../fakes/clock';
-import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createLeafletMapView } from '../map/createLeafletMapView';
-import { browserFilePicker, createFetchedRegion, waitForMessageTask } from './browserAdapters';
+import {
+  browserFilePicker,
+  createFetchedRegion,
+  loadWasmSqlJs,
+  waitForMessageTask,
+} from './browserAdapters';
 import { applyFontScale } from './fontScale';
 import { createStateSaver, loadSavedState, type SavedState } from './savedState';
 import { createSimulator } from './simulator';
@@ -22,15 +27,18 @@ function createInitialState({ firstLaunch }: PhoneOptions): SavedState {
 
 function createBrowserDevice(options: PhoneOptions, { conditions, storedData }: SavedState) {
   const { serverUrl, regionArchiveUrl } = options;
-  const device = createFakeDevice({
-    clock: createFakeClock(conditions.timeMs, waitForMessageTask),
-    http: axios.getAdapter('xhr'),
-    serverUrl,
-    permissions: conditions.permissions,
-    storedData,
-    bundledRegion: regionArchiveUrl ? createFetchedRegion(regionArchiveUrl) : undefined,
-    seed: crypto.getRandomValues(new Int32Array(1))[0],
-  });
+  const device = assembleDevice(
+    {
+      clock: createFakeClock(conditions.timeMs, waitForMessageTask),
+      http: axios.getAdapter('xhr'),
+      serverUrl,
+      permissions: conditions.permissions,
+      storedData,
+      bundledRegion: regionArchiveUrl ? createFetchedRegion(regionArchiveUrl) : undefined,
+      seed: crypto.getRandomValues(new Int32Array(1))[0],
+    },
+    loadWasmSqlJs,
+  );
   device.network.setOnline(conditions.isOnline);
   device.battery.setStatus(conditions.battery ?? {});
   return device;

@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { runExpo } from '../../dev/cli/expoCommand';
-import { DEV_DIRECTORY, REPOSITORY_DIRECTORY } from '../../dev/paths';
+import { CACHE_DIRECTORY, DEV_DIRECTORY } from '../../dev/paths';
 import { ensureSampleArchive } from '../../dev/preview/sampleArchive';
 import { ensureSampleRegion } from '../../dev/sampleRegion/ensureSampleRegion';
 import { buildWatcher } from '../../dev/server/watcherBuild';
@@ -18,9 +18,8 @@ export interface Assets {
 
 /** Builds into a new directory, so that concurrent runs do not disturb each other. */
 export async function buildAssets(): Promise<Assets> {
-  const cacheDirectory = path.join(REPOSITORY_DIRECTORY, '.cache');
-  await mkdir(cacheDirectory, { recursive: true });
-  const buildDirectory = await mkdtemp(path.join(cacheDirectory, 'e2e-'));
+  await mkdir(CACHE_DIRECTORY, { recursive: true });
+  const buildDirectory = await mkdtemp(path.join(CACHE_DIRECTORY, 'e2e-'));
   const previewDirectory = path.join(buildDirectory, 'preview');
   const watcherDirectory = path.join(buildDirectory, 'watcher');
   const exportArgs = ['export', '--no-minify', '--output-dir', previewDirectory];
