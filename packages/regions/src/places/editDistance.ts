@@ -22,7 +22,7 @@ export function getTranspositions(text: string): string[] {
   );
 }
 
-/** Every string one edit away from `text`, with inserted and substituted letters from a to z. */
+/** Every string one edit away from the prefix `text`, using a to z and appending nothing. */
 export function getSingleEdits(text: string): Set<string> {
   const edits = new Set(getTranspositions(text));
   for (let index = 0; index < text.length; index++) {

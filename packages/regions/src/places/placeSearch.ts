@@ -21,7 +21,7 @@ const TYPO_PREFIX_SCORE = 40;
 const PREFIX_COVERAGE_SCORE = 15;
 const INNER_WORD_SCORE = -25;
 const CONTEXT_WORD_SCORE = -2;
-const NEARBY_TOWN_WORD_SCORE = -12;
+const NEARBY_TOWN_WORD_SCORE = -27;
 const NUMBER_WORD_SCORES = { street: -2, stable: -2, settlement: -20, postalCode: null };
 const UNKNOWN_WORD_SCORE = -55;
 const IMPORTANCE_SCORE = 20;
@@ -33,8 +33,9 @@ const DUPLICATE_DISTANCE_M = 500;
 
 interface IndexedPlace {
   record: PlaceRecord;
-  /** Computed on first use. `ownWords` are those of the names and the locality. */
-  context: { ownWords: string[]; townWords: string[] } | null;
+  nameWords: string[];
+  localityWords: string[];
+  townWords: string[];
 }
 
 interface Posting {
@@ -60,9 +61,21 @@ export type PlaceSearch = (query: string, near?: LatLon) => Place[];
  */
 function buildIndex(records: readonly PlaceRecord[]): NameIndex {
   const index: NameIndex = new SearchableMap();
+  const wordsBySettlement = new Map<string, string[]>();
+  function getSettlementWords(name: string): string[] {
+    if (!wordsBySettlement.has(name)) wordsBySettlement.set(name, getSpellings(name).flat());
+    return wordsBySettlement.get(name)!;
+  }
+
   for (const record of records) {
-    const place = { record, context: null };
-    for (const words of record.searchNames.flatMap(getSpellings)) {
+    const spellings = record.searchNames.flatMap(getSpellings);
+    const place = {
+      record,
+      nameWords: spellings.flat(),
+      localityWords: getSettlementWords(record.locality),
+      townWords: getSettlementWords(record.town),
+    };
+    for (const words of spellings) {
       const keyCount = record.placeType === 'postalCode' ? 1 : words.length;
       for (let start = 0; start < keyCount; start++) {
         index
@@ -84,15 +97,11 @@ function matchesAnyWord(word: string, candidates: string[]): boolean {
 
 /** Scores a word of the query beside the matched name. Null if it does not fit the place. */
 function getOtherWordScore(place: IndexedPlace, word: string): number | null {
-  const { placeType, searchNames, locality, town } = place.record;
-  place.context ??= {
-    ownWords: [...searchNames, locality].flatMap(getSpellings).flat(),
-    townWords: getSpellings(town).flat(),
-  };
-  if (matchesAnyWord(word, place.context.ownWords)) return CONTEXT_WORD_SCORE;
-  if (matchesAnyWord(word, place.context.townWords)) return NEARBY_TOWN_WORD_SCORE;
+  if (matchesAnyWord(word, place.localityWords)) return CONTEXT_WORD_SCORE;
+  if (matchesAnyWord(word, place.nameWords)) return CONTEXT_WORD_SCORE;
+  if (matchesAnyWord(word, place.townWords)) return NEARBY_TOWN_WORD_SCORE;
   // A house number or postal code.
-  return /\d/.test(word) ? NUMBER_WORD_SCORES[placeType] : null;
+  return /\d/.test(word) ? NUMBER_WORD_SCORES[place.record.placeType] : null;
 }
 
 function addScores(scores: Scores, { postings, keyScore }: KeyMatch, otherWords: string[]): void {
