@@ -66,7 +66,8 @@ export function createRideEndpoints(getTimeMs: () => number) {
     const batch = pointBatchSchema.parse(body);
     const knownCount = ride.points.length - (batch.lastSyncedIndex + 1);
     if (knownCount < 0) {
-      return createErrorResponse(409, 'index_gap', { lastSyncedIndex: ride.points.length - 1 });
+      const state = { lastSyncedIndex: ride.points.length - 1, deliveries: getDeliveries(ride) };
+      return createErrorResponse(409, 'index_gap', state);
     }
     const newPoints = batch.points.slice(knownCount);
     const isHeartbeat = batch.points.length === 0 && batch.state !== 'finished';
