@@ -7,6 +7,8 @@ import { promisify } from 'node:util';
 import { findFreePort } from './freePort';
 
 const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
+/** Inside the workspace, where its dependencies resolve; git and ESLint ignore any dist/. */
+const BUILD_PARENT_DIRECTORY = path.join(REPOSITORY_ROOT, 'server/.cache/dist');
 const START_POLL_INTERVAL_MS = 50;
 
 export interface ServerProcess {
@@ -19,11 +21,10 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Makes a production build in a new directory under .cache/, which the caller removes. */
+/** Makes a production build in a new directory, which the caller removes. */
 export async function buildServer(): Promise<string> {
-  const cacheDirectory = path.join(REPOSITORY_ROOT, '.cache');
-  await mkdir(cacheDirectory, { recursive: true });
-  const buildDirectory = await mkdtemp(path.join(cacheDirectory, 'server-'));
+  await mkdir(BUILD_PARENT_DIRECTORY, { recursive: true });
+  const buildDirectory = await mkdtemp(path.join(BUILD_PARENT_DIRECTORY, 'build-'));
   await promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', 'server/build.ts', buildDirectory],
@@ -35,12 +36,18 @@ export async function buildServer(): Promise<string> {
 /** Runs the build with `environment` as its only variables, apart from a free port and defaults. */
 export async function spawnServer(
   buildDirectory: string,
-  environment: NodeJS.ProcessEnv,
+  environment: Partial<NodeJS.ProcessEnv>,
 ): Promise<ServerProcess> {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [path.join(buildDirectory, 'main.js')], {
-    env: { PORT: String(port), PUBLIC_URL: url, MAIL_FROM: 'alarm@hoofway.test', ...environment },
+    env: {
+      NODE_ENV: 'production',
+      PORT: String(port),
+      PUBLIC_URL: url,
+      MAIL_FROM: 'alarm@hoofway.test',
+      ...environment,
+    },
   });
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
@@ -61,7 +68,7 @@ export async function spawnServer(
 /** Like `spawnServer`, but resolves once `/health` answers. */
 export async function startServerProcess(
   buildDirectory: string,
-  environment: NodeJS.ProcessEnv,
+  environment: Partial<NodeJS.ProcessEnv>,
 ): Promise<ServerProcess> {
   const server = await spawnServer(buildDirectory, environment);
   while (server.child.exitCode === null && server.child.signalCode === null) {

@@ -15,7 +15,7 @@ export function createPeriodicJob(
   log: FastifyBaseLogger,
 ): PeriodicJob {
   let latestRun = Promise.resolve();
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   function run(): Promise<void> {

@@ -15,6 +15,8 @@ export function openDatabase(databaseUrl: string, poolConfig: pg.PoolConfig): Da
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: 10 * SECOND_MS,
+    // pg keeps a connection whose query timed out, so this bounds the recovery from a failover.
+    maxLifetimeSeconds: 60,
     // Releases the row locks of a host that vanished without closing its connections.
     idle_in_transaction_session_timeout: 30 * SECOND_MS,
     ...poolConfig,

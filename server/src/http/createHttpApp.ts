@@ -12,6 +12,15 @@ import { registerSecurityHeaders } from './securityHeaders';
 export const MAX_BODY_BYTES = 512 * 1_024;
 const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
 
+/** Without this, a keep-alive connection that was busy at `close()` would hold up the shutdown. */
+function closeConnectionsOnShutdown(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => void (isClosing = true));
+  app.addHook('onResponse', async () => {
+    if (isClosing) app.server.closeIdleConnections();
+  });
+}
+
 /** A Fastify instance with everything that all routes share, and no routes. */
 export async function createHttpApp(config: ServerConfig): Promise<FastifyInstance> {
   const app = Fastify({
@@ -31,6 +40,7 @@ export async function createHttpApp(config: ServerConfig): Promise<FastifyInstan
     throw new HttpError(404, 'not_found', 'No resource has this method and path.');
   });
   app.addHook('onResponse', logResponse);
+  closeConnectionsOnShutdown(app);
 
   await registerSecurityHeaders(app);
   await registerRequestLimit(app);

@@ -20,7 +20,7 @@ function renderText(copy: MessageCopy, footer: string, links: MessageLinks): str
   const { label, headline, paragraphs, linkLabel, facts, advice } = copy;
   const steps = advice?.steps.map((step, index) => `${index + 1}. ${step}`).join('\n');
   const sections = [
-    `${label.toUpperCase()}\n${headline}`,
+    `${label}\n${headline}`,
     ...paragraphs,
     links.watchUrl && `${linkLabel}:\n${links.watchUrl}`,
     facts.map(renderFact).join('\n'),

@@ -41,8 +41,8 @@ function describeAlarmCause(content: RideContent): string {
   const { riderName, alarmCause = 'inactivity' } = content;
   const descriptions: Record<AlarmCause, string> = {
     manual: `${riderName} pressed SOS while out riding.`,
-    inactivity: `${riderName} stopped moving while out riding and did not answer when the phone asked "Are you OK?".`,
-    silence: `${riderName} stopped moving while out riding. The phone asked "Are you OK?", and no answer has reached us.`,
+    inactivity: `${riderName} stopped moving while out riding and did not answer when the phone asked if all was well.`,
+    silence: `${riderName} stopped moving while out riding. The phone asked if all was well, and no answer has reached us.`,
   };
   return descriptions[alarmCause];
 }

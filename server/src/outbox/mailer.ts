@@ -13,7 +13,7 @@ export interface SendFailure {
    */
   kind: 'refused' | 'deferred' | 'unreachable';
   /** For the log. The reply's text is left out, because it usually quotes the address. */
-  detail: { code?: string; command?: string; responseCode?: number };
+  detail: { name: string; code?: string; command?: string; responseCode?: number };
 }
 
 export interface Mailer {
@@ -22,8 +22,13 @@ export interface Mailer {
   close(): void;
 }
 
-function classifyFailure({ code, command, responseCode }: SendFailure['detail']): SendFailure {
-  const detail = { code, command, responseCode };
+function classifyFailure({
+  name,
+  code,
+  command,
+  responseCode,
+}: SendFailure['detail']): SendFailure {
+  const detail = { name, code, command, responseCode };
   const isAboutMessage = command === 'RCPT TO' || command === 'DATA';
   // 421 closes the session, and 530 asks for a login.
   if (!isAboutMessage || !responseCode || responseCode === 421 || responseCode === 530) {
@@ -48,10 +53,10 @@ export function createMailer(config: ServerConfig, maxConnectionCount: number): 
   return {
     async send(delivery, unsubscribeKey) {
       const unsubscribeUrl = `${config.publicUrl}/unsubscribe#${unsubscribeKey}`;
-      const message = renderMessage(delivery, { publicUrl: config.publicUrl, unsubscribeUrl });
+      // Rendering is inside `try`, so that one faulty row is postponed and cannot block the queue.
       try {
         await transport.sendMail({
-          ...message,
+          ...renderMessage(delivery, { publicUrl: config.publicUrl, unsubscribeUrl }),
           from: config.mailFrom,
           to: { name: '', address: delivery.address },
           messageId: `<${delivery.messageId}@${hostname}>`,
