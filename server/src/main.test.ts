@@ -1,5 +1,8 @@
 import { rm } from 'node:fs/promises';
+import { getTileAt, getTileKey } from '@hoofway/core';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { ensureSampleRegion } from '../../dev/sampleRegion/ensureSampleRegion';
+import { SAMPLE_LANDMARKS } from '../../dev/sampleRegion/landmarks';
 import { createTemporaryDatabase, queryDatabase } from '../../dev/server/database';
 import { findFreePort } from '../../dev/server/freePort';
 import { buildServer, spawnServer, startServerProcess } from '../../dev/server/serverProcess';
@@ -77,6 +80,19 @@ describe('startup', () => {
       ],
     });
   });
+});
+
+it('runs every worker of the build', async () => {
+  const { regionDirectory } = await ensureSampleRegion();
+  const { url } = await startServer({ REGION_DIRECTORY: regionDirectory });
+  const { start, end } = SAMPLE_LANDMARKS.leftTurn;
+  const responses = await Promise.all([
+    sendRequest('POST', `${url}/routes`, { body: { start, end } }),
+    sendRequest('POST', `${url}/areas/estimates`, { body: { center: start } }),
+    fetch(`${url}/places?q=${SAMPLE_LANDMARKS.postalCode.code}`),
+    fetch(`${url}/tiles/${getTileKey(getTileAt(start, 15))}`),
+  ]);
+  expect(responses.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
 });
 
 describe('two processes', () => {
