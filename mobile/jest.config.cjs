@@ -12,8 +12,10 @@ const TRANSFORMED_PACKAGES = [
   'flatbush',
   'flatqueue',
   'suncalc',
-  '@exodus/bytes',
+  '@borewit/text-codec',
   'htmlparser2',
+  'dom(-serializer|elementtype|handler|utils)',
+  'entities',
 ];
 
 module.exports = {

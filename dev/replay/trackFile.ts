@@ -1,6 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse } from 'csv-parse/sync';
+import { decodeText } from '../../mobile/src/lib/gpx/decodeText';
 import { assertGpxSize, readGpx } from '../../mobile/src/lib/gpx/readGpx';
 import type { Fix } from '../../mobile/src/types/models';
 
@@ -117,6 +117,6 @@ export function readTrackFile(filePath: string): TrackFile {
   if (!stats || stats.isDirectory()) throw new TrackFileError('No such file.');
   assertGpxSize(stats.size);
   const bytes = readFileSync(filePath);
-  const text = legacyHookDecode(bytes);
+  const text = decodeText(bytes);
   return /^\s*(<|$)/.test(text) ? readGpxTrack(bytes) : readCsvTrack(text);
 }

@@ -5,6 +5,9 @@ import { createGeometryInstructions, findCornerIndexes } from '../ride/guidance/
 
 export const MIN_DRAWN_ROUTE_M = 50;
 const MIN_POINT_SPACING_M = 0.5;
+const STOP_RADIUS_M = 25;
+/** No way is this long within `STOP_RADIUS_M` of one of its points. */
+const MIN_STOP_PATH_M = 60;
 const MAX_UNSIMPLIFIED_POINT_COUNT = 5_000;
 const SIMPLIFY_TOLERANCE_M = 2;
 
@@ -20,17 +23,31 @@ function getDistinctPoints(line: readonly LatLon[]): LatLon[] {
 }
 
 /**
+ * Replaces the GPS drift that a recording collects during a stop with one straight segment.
+ * Guidance would otherwise announce it as turns, and lose a rider who passes it by.
+ */
+function removeStopDrift(points: LatLon[]): LatLon[] {
+  const runs: LatLon[][] = [];
+  for (const point of points) {
+    const run = runs.at(-1);
+    if (run && getDistanceM(run[0], point) <= STOP_RADIUS_M) run.push(point);
+    else runs.push([point]);
+  }
+  return runs.flatMap((run) =>
+    getPathLengthM(run) < MIN_STOP_PATH_M ? run : [run[0], run[run.length - 1]],
+  );
+}
+
+/**
  * A route that follows `line` as drawn, with turns from its geometry. Null if the line is shorter
  * than `MIN_DRAWN_ROUTE_M`.
  */
 export function createDrawnRoute(line: readonly LatLon[]): RouteDetails | null {
-  const distinctPoints = getDistinctPoints(line);
+  const cleanPoints = removeStopDrift(getDistinctPoints(line));
   const points =
-    distinctPoints.length > MAX_UNSIMPLIFIED_POINT_COUNT
-      ? findCornerIndexes(distinctPoints, SIMPLIFY_TOLERANCE_M).map(
-          (index) => distinctPoints[index],
-        )
-      : distinctPoints;
+    cleanPoints.length > MAX_UNSIMPLIFIED_POINT_COUNT
+      ? findCornerIndexes(cleanPoints, SIMPLIFY_TOLERANCE_M).map((index) => cleanPoints[index])
+      : cleanPoints;
   const distanceM = Math.round(getPathLengthM(points));
   if (distanceM < MIN_DRAWN_ROUTE_M) return null;
   return {

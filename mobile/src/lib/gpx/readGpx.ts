@@ -1,12 +1,11 @@
-import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import type { LatLon } from '@hoofway/core';
 import { Parser, type Handler } from 'htmlparser2';
+import { decodeText } from './decodeText';
 import { GpxError } from './gpxError';
 
 const MAX_GPX_SIZE_MB = 20;
 export const MAX_GPX_SIZE_BYTES = MAX_GPX_SIZE_MB * 2 ** 20;
 
-const XML_DECLARATION_BYTES = 200;
 const MAX_QUOTED_LENGTH = 20;
 const DECIMAL_PATTERN = /^\s*[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?\s*$/i;
 /** `rpt` is Garmin's extension for the geometry between two `rtept`. */
@@ -43,21 +42,6 @@ function createNotGpxError(rootName = ''): GpxError {
   const format = OTHER_FORMATS.get(rootName);
   const cause = format ? `This is ${format}, not a GPX file.` : 'This is not a GPX file.';
   return new GpxError('not_gpx', `${cause} Export the route as GPX and try again.`);
-}
-
-/** XML names its encoding by a byte order mark or in its declaration. */
-function decodeXml(bytes: Uint8Array): string {
-  const declaration = isomorphicDecode(bytes.subarray(0, XML_DECLARATION_BYTES));
-  // A declaration that is readable as single bytes cannot be in UTF-16, whatever it says.
-  const encoding = /^\s*<\?xml[^>]*encoding\s*=\s*["'](?!utf-16)([\w.-]+)/i.exec(declaration)?.[1];
-  try {
-    return legacyHookDecode(bytes, encoding);
-  } catch {
-    throw new GpxError(
-      'unsupported_encoding',
-      `This file uses the text encoding ${encoding}. Save it as UTF-8 and try again.`,
-    );
-  }
 }
 
 function getLocalName(qualifiedName: string): string {
@@ -155,7 +139,7 @@ function collectElements(xml: string): GpxCollector {
 /** Reads GPX 1.0 and 1.1. Throws `GpxError` unless the file holds a track or route point. */
 export function readGpx(bytes: Uint8Array): GpxDocument {
   assertGpxSize(bytes.length);
-  const { lines, names, hasWaypoints } = collectElements(decodeXml(bytes));
+  const { lines, names, hasWaypoints } = collectElements(decodeText(bytes));
   for (const element of ['trk', 'rte'] as const) {
     const segments = lines[element].filter((line) => line.length > 0);
     const name = names.get(element) || names.get('metadata') || names.get('gpx') || null;
