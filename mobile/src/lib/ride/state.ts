@@ -66,8 +66,8 @@ export interface RouteProgress {
   backtrackM: number;
   progressM: number;
   maxProgressM: number;
-  /** Position of the last fix that was compared with the route. */
-  lastPosition: LatLon;
+  /** Position of the last fix that was compared with the route; null before the first. */
+  lastPosition: LatLon | null;
   /** Fix time of the first of the current run of fixes that do not match the route. */
   unmatchedSinceMs: number | null;
   /** Turns and hazards below these indexes are announced or passed. */
@@ -84,7 +84,7 @@ export interface GuidanceState {
   stable: LatLon | null;
   progress: RouteProgress | null;
   /** From an off-route notice until the rider follows a route again. */
-  excursion: { hasAnnouncedRoute: boolean } | null;
+  excursion: { rerouteCount: number } | null;
   bearing: { target: LatLon; announcedDistanceM: number } | null;
   /** `rejoinM` is the target's distance along the route; null when the target is the stable. */
   pendingRequest: { requestId: number; rejoinM: number | null } | null;

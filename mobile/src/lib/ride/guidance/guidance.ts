@@ -24,7 +24,8 @@ const REROUTE_DELAY_MS = 3 * SECOND_MS;
 const EXCURSION_END_M = 100;
 const ARRIVAL_M = 20;
 export const STABLE_RADIUS_M = 40;
-/** A heading more than 120 degrees from the route's direction. */
+/** Heading mismatches of 45 and 120 degrees. */
+const ALIGNED_MISMATCH = 0.15;
 const WRONG_WAY_MISMATCH = 0.75;
 
 function createGuidance(stable: LatLon | null): GuidanceState {
@@ -99,15 +100,18 @@ export function returnToRoute(step: Step, guidance: GuidanceState): void {
   step.phrases.push('You are back on the route.');
 }
 
+function getMismatchAt({ ride }: Step, route: MeasuredRoute, atM: number): number {
+  return getHeadingMismatch(route, findSegmentIndex(route, atM), ride.position.headingDeg);
+}
+
 export function isHeadingWrongWay(step: Step, route: MeasuredRoute, atM: number): boolean {
-  const { headingDeg } = step.ride.position;
-  return getHeadingMismatch(route, findSegmentIndex(route, atM), headingDeg) > WRONG_WAY_MISMATCH;
+  return getMismatchAt(step, route, atM) > WRONG_WAY_MISMATCH;
 }
 
 function leaveRoute(step: Step, guidance: GuidanceState): void {
   setMode(guidance, 'offRoute');
   if (guidance.excursion) return;
-  guidance.excursion = { hasAnnouncedRoute: false };
+  guidance.excursion = { rerouteCount: 0 };
   guidance.nextRequestAtMs = step.context.nowMs + REROUTE_DELAY_MS;
   emitGuidanceVibration(step, 'offRoute');
   step.phrases.push('You are off the route.');
@@ -126,6 +130,14 @@ function matchFix(
   return match && match.atM;
 }
 
+/** After a turn in the last metres, GPS error can hold the progress on the leg before it. */
+function isAtRouteEnd({ points }: MeasuredRoute, progress: RouteProgress): boolean {
+  const { lengthM, progressM, lastPosition } = progress;
+  const isNearEnd =
+    lastPosition && getDistanceM(lastPosition, points[points.length - 1]) <= ARRIVAL_M;
+  return lengthM - progressM <= (isNearEnd ? 2 * ARRIVAL_M : ARRIVAL_M);
+}
+
 function completeRoute(step: Step, guidance: GuidanceState, route: MeasuredRoute): void {
   const { stable } = guidance;
   const endsShortOfStable =
@@ -136,6 +148,18 @@ function completeRoute(step: Step, guidance: GuidanceState, route: MeasuredRoute
   else announceArrival(step, guidance);
 }
 
+/** A rider who rides on would otherwise hear the first turn of each new reroute. */
+function isIgnoringReroute(
+  step: Step,
+  { excursion }: GuidanceState,
+  route: MeasuredRoute,
+  { progressM }: RouteProgress,
+): boolean {
+  if (!excursion) return false;
+  const maxMismatch = excursion.rerouteCount > 1 ? ALIGNED_MISMATCH : WRONG_WAY_MISMATCH;
+  return getMismatchAt(step, route, progressM) > maxMismatch;
+}
+
 /** Announces what is due at the current progress, up to the arrival. */
 export function announceProgress(
   step: Step,
@@ -144,11 +168,9 @@ export function announceProgress(
   progress: RouteProgress,
 ): void {
   if (progress.progressM >= EXCURSION_END_M) guidance.excursion = null;
-  if (progress.lengthM - progress.progressM <= ARRIVAL_M) completeRoute(step, guidance, route);
-  // A rider who ignores a reroute would otherwise hear the first turn of each new one.
-  else if (!guidance.excursion || !isHeadingWrongWay(step, route, progress.progressM)) {
+  if (isAtRouteEnd(route, progress)) completeRoute(step, guidance, route);
+  else if (!isIgnoringReroute(step, guidance, route, progress))
     announcePrompts(step, route, progress);
-  }
 }
 
 function followRouteFixes(step: Step, guidance: GuidanceState, fixes: PlausibleFix[]): void {

@@ -8,6 +8,7 @@ import {
 import { findSegmentIndex, getPointAt, type Polyline } from '../polyline';
 import type { RouteProgress } from '../state';
 
+const START_RADIUS_M = 25;
 const SEARCH_BEHIND_M = 60;
 const SEARCH_AHEAD_M = 100;
 /** Upper bound on the route length between two positions, relative to their straight distance. */
@@ -83,7 +84,11 @@ export function matchPosition(
   rider: { position: LatLon; headingDeg: number | null },
   maxOffsetM: number,
 ): RouteProjection | null {
-  const movedM = getDistanceM(progress.lastPosition, rider.position);
+  const movedM = getDistanceM(progress.lastPosition ?? route.points[0], rider.position);
+  // GPS error in the first fix must not skip a turn in the first metres.
+  if (!progress.lastPosition && movedM <= START_RADIUS_M) {
+    return { atM: 0, offsetM: movedM, segmentIndex: 0 };
+  }
   const candidates = projectOntoStretch(
     route,
     rider.position,

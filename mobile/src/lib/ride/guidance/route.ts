@@ -85,7 +85,7 @@ export function createProgress(route: MeasuredRoute): RouteProgress {
     backtrackM: route.distancesM[route.backtrackIndex],
     progressM: 0,
     maxProgressM: 0,
-    lastPosition: route.points[0],
+    lastPosition: null,
     unmatchedSinceMs: null,
     farPromptIndex: 0,
     nearPromptIndex: 0,

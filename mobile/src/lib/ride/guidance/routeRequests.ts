@@ -105,7 +105,7 @@ function takeAnswer({ ride, transient: { route } }: Step, requestId: number): An
 /** Follows `connector` and, after a reroute, the rest of the planned route. */
 function followConnector(step: Step, answer: Answer, connector: ActiveRoute, intro: string): void {
   const { guidance, rejoin } = answer;
-  const shouldAnnounce = guidance.mode === 'bearing' || !guidance.excursion?.hasAnnouncedRoute;
+  const shouldAnnounce = guidance.mode === 'bearing' || !guidance.excursion?.rerouteCount;
   const { route, progress } = followRoute(
     step,
     guidance,
@@ -124,7 +124,8 @@ function followConnector(step: Step, answer: Answer, connector: ActiveRoute, int
       : `Head ${getCompassDirection(getOutgoingBearingDeg(route, 0))}.`;
     step.phrases.push(intro, direction);
   }
-  if (guidance.excursion) guidance.excursion = { hasAnnouncedRoute: true };
+  if (guidance.excursion)
+    guidance.excursion = { rerouteCount: guidance.excursion.rerouteCount + 1 };
   if (shouldAnnounce) announceProgress(step, guidance, route, progress);
 }
 
