@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { AdaptersContext, type Adapters } from './hooks/useAdapters';
 import { RuntimeContext } from './hooks/useRuntime';
+import { createForegroundStore } from './lib/navigation/foregroundStore';
 import type { Runtime } from './types/runtime';
 
 export interface AppDependencies {
@@ -14,10 +15,14 @@ export function AppProviders({
   runtime,
   children,
 }: AppDependencies & { children: ReactNode }) {
+  const store = useMemo(
+    () => createForegroundStore(runtime.store, adapters.appState),
+    [runtime, adapters],
+  );
   return (
     <AdaptersContext value={adapters}>
       <RuntimeContext value={runtime}>
-        <Provider store={runtime.store}>{children}</Provider>
+        <Provider store={store}>{children}</Provider>
       </RuntimeContext>
     </AdaptersContext>
   );

@@ -23,12 +23,9 @@ function renderPosition({ lat, lon, locationDescription }: LiveRide): void {
   getElement<HTMLAnchorElement>('directions').href = getDirectionsUrl({ lat, lon });
 }
 
-/** Shows what a watcher needs to act: during an alarm, or once the server reveals the rider's number. */
+/** Shows what a watcher needs to act: during an alarm, and while a notice is in force. */
 export function renderHelp(ride: LiveRide): void {
-  setVisible(
-    'help',
-    ride.alarm || ride.riderPhoneE164 !== null || ride.locationDescription !== null,
-  );
+  setVisible('help', ride.alarm || ride.signalLost || ride.lateReturn);
   const emergencyNumber = getEmergencyNumber(ride.country);
   renderPhoneLink('call-rider', `Call ${ride.riderName}`, ride.riderPhoneE164);
   renderPhoneLink('call-emergency', `Call ${emergencyNumber}`, emergencyNumber);

@@ -33,15 +33,16 @@ export async function renderRide({ plan = { type: 'free' }, hasFix = true, ...op
     const stepCount = Math.ceil(
       Math.hypot(eastM - current.eastM, northM - current.northM) / STEP_M,
     );
-    await act(async () => {
-      for (let step = 1; step <= stepCount; step++) {
-        const getOffset = (from, to) => from + ((to - from) * step) / stepCount;
-        await app.device.clock.advance(1_000);
-        await app.device.location.emitPosition(
-          offsetPoint(STABLE, getOffset(current.eastM, eastM), getOffset(current.northM, northM)),
-        );
-      }
-    });
+    for (let step = 1; step <= stepCount; step++) {
+      const getOffset = (from, to) => from + ((to - from) * step) / stepCount;
+      const position = offsetPoint(
+        STABLE,
+        getOffset(current.eastM, eastM),
+        getOffset(current.northM, northM),
+      );
+      await app.advanceClock(1_000);
+      await act(() => app.device.location.emitPosition(position));
+    }
     current = { eastM, northM };
     await app.advanceClock();
   }

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTransientFlag } from '../../hooks/useTransientFlag';
-import { formatContactNames } from '../../lib/contacts/contactNames';
+import { summarizeContacts } from '../../lib/contacts/contactNames';
 import { selectAlarmContacts } from '../../store/contactsSlice';
 import { selectSettings } from '../../store/settingsSlice';
 import { AppText } from '../common/AppText';
@@ -15,7 +15,6 @@ import { LongPressButton } from '../common/LongPressButton';
 import { Touchable } from '../common/Touchable';
 import { CountdownRing } from './CountdownRing';
 
-const MAX_RECIPIENT_TEXT_LENGTH = 40;
 const BODY_TEXT = {
   variant: 'bodyStrong',
   color: 'background',
@@ -27,8 +26,7 @@ export function CountdownScreen() {
   const { ride } = useRuntime();
   const insets = useSafeAreaInsets();
   const { inactivityMin } = useAppSelector(selectSettings);
-  const names = formatContactNames(useAppSelector(selectAlarmContacts));
-  const recipients = names && names.length <= MAX_RECIPIENT_TEXT_LENGTH ? names : 'your contacts';
+  const recipients = summarizeContacts(useAppSelector(selectAlarmContacts));
   const [isPressHintShown, showPressHint] = useTransientFlag();
   // Only "I'm OK" may leave this screen.
   useBackButton(() => undefined);

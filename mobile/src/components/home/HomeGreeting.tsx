@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { formatContactNames } from '../../lib/contacts/contactNames';
+import { summarizeContacts } from '../../lib/contacts/contactNames';
 import { getNextSunEvent } from '../../lib/readiness/sunEvent';
 import { selectAlarmContacts } from '../../store/contactsSlice';
 import { selectProfile } from '../../store/profileSlice';
@@ -15,22 +15,25 @@ import { formatTimeOfDay } from '../../utils/timeFormat';
 import { AppText } from '../common/AppText';
 import { IconLabel } from '../common/IconLabel';
 
+const MAX_GREETING_NAME_LENGTH = 12;
 const COMPACT_TEXT = { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE, numberOfLines: 1 };
 
 export function HomeGreeting({ position }: { position: LatLon | null }) {
-  const { name } = useAppSelector(selectProfile);
+  const [firstName] = useAppSelector(selectProfile).name.split(' ');
   const alarmContacts = useAppSelector(selectAlarmContacts);
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   const sunEvent = position && getNextSunEvent(timeMs, position);
   return (
     <View>
-      <AppText role="heading" variant="heading" {...COMPACT_TEXT}>
-        Ready to ride, {name}
+      <AppText role="heading" variant="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {firstName.length <= MAX_GREETING_NAME_LENGTH
+          ? `Ready to ride, ${firstName}`
+          : 'Ready to ride'}
       </AppText>
       <View style={styles.facts}>
         {alarmContacts.length > 0 ? (
           <IconLabel icon={ShieldCheck} iconColor="accent" {...COMPACT_TEXT}>
-            Alarm goes to {formatContactNames(alarmContacts)}
+            Alarm goes to {summarizeContacts(alarmContacts)}
           </IconLabel>
         ) : (
           <IconLabel icon={ShieldOff} iconColor="caution" {...COMPACT_TEXT}>

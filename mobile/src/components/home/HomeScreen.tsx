@@ -3,11 +3,13 @@ import House from 'lucide-react-native/icons/house';
 import Play from 'lucide-react-native/icons/play';
 import Route from 'lucide-react-native/icons/route';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing, touchTargets } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useStartRide } from '../../hooks/useStartRide';
 import { MAP_ZOOMS } from '../../lib/map/focus';
 import { selectStable } from '../../store/profileSlice';
@@ -24,6 +26,8 @@ import { HomeGreeting } from './HomeGreeting';
 function HomeActions() {
   const stable = useAppSelector(selectStable);
   const { startRide, startRideSheet } = useStartRide();
+  const isShortWindow = useIsShortWindow();
+  const secondarySize = isShortWindow ? 'small' : 'regular';
   return (
     <>
       <Button
@@ -36,13 +40,15 @@ function HomeActions() {
         <Button
           label="Home to stable"
           variant="secondary"
-          icon={House}
+          size={secondarySize}
+          icon={isShortWindow ? undefined : House}
           onPress={() => (stable ? startRide({ type: 'home' }) : router.push('/stable'))}
         />
         <Button
           label="Plan route"
           variant="secondary"
-          icon={Route}
+          size={secondarySize}
+          icon={isShortWindow ? undefined : Route}
           onPress={() => router.push('/planner')}
         />
       </ButtonRow>
@@ -55,17 +61,21 @@ export function HomeScreen() {
   const insets = useSafeAreaInsets();
   const stable = useAppSelector(selectStable);
   const position = useCurrentPosition();
+  const [overlayHeight, setOverlayHeight] = useState(0);
   const center = position ?? stable;
   return (
     <View style={styles.screen}>
       <FocusedStatusBar style="dark" />
       <AppMap
         focus={center && { type: 'follow', point: center, zoom: MAP_ZOOMS.surroundings }}
-        insets={{ top: insets.top + touchTargets.saddle, bottom: PANEL_OVERLAP }}
+        insets={{ top: insets.top + overlayHeight, bottom: PANEL_OVERLAP }}
         stable={stable}
         rider={position}
       />
-      <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+      <View
+        onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+        style={[styles.overlay, { top: insets.top + spacing.sm }]}
+      >
         <View style={styles.topRow}>
           <View style={styles.brand}>
             <AppText variant="subheading" color="accent" maxFontSizeMultiplier={1}>

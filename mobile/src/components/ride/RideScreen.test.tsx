@@ -166,3 +166,24 @@ test.each([
   await app.rideTo(0, 15);
   expect(getElement().props).toBe(propsBefore);
 });
+
+describe('with the screen off', () => {
+  async function rideInBackground() {
+    const app = await renderRide();
+    act(() => app.device.appState.setForeground(false));
+    await app.rideTo(0, 200);
+    return app;
+  }
+
+  test('nothing re-renders', async () => {
+    await rideInBackground();
+    expect(getGroup('Ridden: 0.0 km')).toBeOnTheScreen();
+  });
+
+  test('the screen catches up on return to the foreground', async () => {
+    const app = await rideInBackground();
+    act(() => app.device.appState.setForeground(true));
+    await app.advanceClock();
+    expect(getGroup('Ridden: 0.2 km')).toBeOnTheScreen();
+  });
+});

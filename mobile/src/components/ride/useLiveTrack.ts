@@ -1,39 +1,41 @@
 import type { LatLon } from '@hoofway/core';
-import { useEffect, useState } from 'react';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
+import type { AppStore } from '../../store/createStore';
 import { selectActiveRide, selectActiveRideId } from '../../store/rideSelectors';
+import type { RideHistory } from '../../types/runtime';
 
-/** The active ride's track. Only points that it does not hold yet are read. */
-export function useLiveTrack(): LatLon[] {
-  const { history, store } = useRuntime();
-  const rideId = useAppSelector(selectActiveRideId);
-  const [track, setTrack] = useState<LatLon[]>([]);
+function createLiveTrack(store: AppStore, history: RideHistory) {
+  let points: LatLon[] = [];
+  let requestedPointCount = 0;
+  let lastRead = Promise.resolve();
 
-  useEffect(() => {
-    if (rideId === null) return;
-    let points: LatLon[] = [];
-    let requestedPointCount = 0;
-    let lastRead = Promise.resolve();
+  async function appendNewPoints(): Promise<void> {
+    const rideId = selectActiveRideId(store.getState());
+    const newPoints = rideId === null ? [] : await history.loadTrack(rideId, points.length);
+    if (newPoints.length > 0) points = points.concat(newPoints);
+  }
 
-    const appendNewPoints = async () => {
-      const newPoints = await history.loadTrack(rideId, points.length);
-      if (newPoints.length === 0) return;
-      points = points.concat(newPoints);
-      setTrack(points);
-    };
-
+  function subscribe(listener: () => void) {
     function queueRead() {
       const pointCount = selectActiveRide(store.getState())?.track.pointCount ?? 0;
       if (pointCount <= requestedPointCount) return;
       requestedPointCount = pointCount;
       // StorageFailureBanner reports an unreadable store, and the next point repeats the read.
-      lastRead = lastRead.then(appendNewPoints).catch(() => undefined);
+      lastRead = lastRead.then(appendNewPoints).then(listener, () => undefined);
     }
-
     queueRead();
     return store.subscribe(queueRead);
-  }, [history, store, rideId]);
+  }
 
-  return track;
+  return { subscribe, getPoints: () => points };
+}
+
+/** The active ride's track. Only points that it does not hold yet are read. */
+export function useLiveTrack(): LatLon[] {
+  const { history } = useRuntime();
+  const store = useAppStore();
+  const track = useMemo(() => createLiveTrack(store, history), [store, history]);
+  return useSyncExternalStore(track.subscribe, track.getPoints);
 }

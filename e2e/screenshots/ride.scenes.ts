@@ -1,0 +1,95 @@
+import { getAlarmLink, raiseAlarm, rideDemoRoute } from './rideSetup';
+import type { Scene } from './scene';
+
+/** A scene that begins some way into the demo loop. */
+function createScene(name: string, run?: Scene['run'], setup: Partial<Scene> = {}): Scene {
+  return {
+    ...setup,
+    name,
+    async run(context) {
+      await rideDemoRoute(context);
+      await run?.(context);
+    },
+  };
+}
+
+const ROUTE_REQUESTS = '**/routes';
+
+export const scenes: Scene[] = [
+  createScene('ride-guided'),
+  { name: 'ride-waiting-for-gps', position: null, run: ({ phone }) => phone.startRide() },
+  {
+    name: 'ride-free',
+    async run({ phone, demoData }) {
+      await phone.startRide({ type: 'free' }, false);
+      await phone.ridePath(demoData.routes[0].route.points.slice(0, 20));
+    },
+  },
+  createScene('ride-paused', ({ phone }) => phone.longPress('Pause')),
+  createScene('ride-short-press', ({ phone }) => phone.tap('End')),
+  createScene('ride-off-route', async ({ phone }) => {
+    for (let second = 0; second < 120; second++) {
+      if ((await phone.getActiveRide())?.guidance?.mode === 'offRoute') return;
+      await phone.rideOffRoute(1);
+    }
+  }),
+  createScene(
+    'ride-rerouting',
+    async ({ phone }) => {
+      await phone.page.route(ROUTE_REQUESTS, () => undefined);
+      await phone.longPress('Home to stable');
+    },
+    { hasBundledRegion: false },
+  ),
+  createScene(
+    'ride-retracing',
+    async ({ phone }) => {
+      await phone.page.route(ROUTE_REQUESTS, (request) => request.abort());
+      await phone.longPress('Home to stable');
+      await phone.ride(20);
+    },
+    { hasBundledRegion: false },
+  ),
+  createScene('ride-arrived', async ({ phone }) => {
+    await phone.longPress('Home to stable');
+    await phone.rideToDestination();
+  }),
+  createScene('ride-offline', async ({ phone }) => {
+    await phone.setOnline(false);
+    await phone.ride(20);
+  }),
+  createScene('ride-low-battery', ({ phone }) => phone.setBatteryStatus({ levelPct: 12 })),
+  createScene('ride-options', async ({ phone }) => {
+    await phone.tap(/Ride options/);
+    await phone.getByRole('switch', 'Return time').click();
+  }),
+  createScene('ride-emergency-call', ({ phone }) => phone.longPress('SOS'), {
+    seedData: { contacts: [] },
+  }),
+  createScene('ride-resume-prompt', ({ phone }) => phone.relaunch()),
+  createScene('countdown', ({ phone }) => phone.stayStationary(620)),
+  createScene('alarm-waiting-for-signal', async ({ phone }) => {
+    await phone.setOnline(false);
+    await phone.longPress('SOS');
+  }),
+  { name: 'alarm-not-delivered', run: raiseAlarm },
+  {
+    name: 'alarm-acknowledged',
+    async run(context) {
+      await raiseAlarm(context);
+      const watcherPage = await context.phone.openLink(await getAlarmLink(context));
+      await watcherPage.getByRole('button', { name: "I'm on my way" }).click();
+      await watcherPage.getByText(/is on the way/).waitFor();
+      await watcherPage.close();
+      await context.phone.stayStationary(20);
+    },
+  },
+  {
+    name: 'alarm-cancel-unconfirmed',
+    async run(context) {
+      await raiseAlarm(context);
+      await context.phone.setOnline(false);
+      await context.phone.longPress('Cancel alarm');
+    },
+  },
+];
