@@ -76,6 +76,13 @@ export function AppMap({
       ? { center: rider, radiusM: rider.acc, color: colors.accuracyFill }
       : null;
 
+  const stableMarkers = stable ? [createStableMarker(stable)] : [];
+  const riderMarkers = rider ? [createRiderMarker(rider, headingDeg)] : [];
+  // Outside a ride the rider is often at the stable, whose icon the dot would cover.
+  const baseMarkers = isHeadingShown
+    ? [...stableMarkers, ...riderMarkers]
+    : [...riderMarkers, ...stableMarkers];
+
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A screen that is hidden behind another can report a size of zero.
     if (layout.width > 0 && layout.height > 0) setMeasuredSize(layout);
@@ -89,11 +96,7 @@ export function AppMap({
         tiles={tiles}
         lines={lines}
         circle={accuracyCircle}
-        markers={[
-          ...(stable ? [createStableMarker(stable)] : []),
-          ...(rider ? [createRiderMarker(rider, headingDeg)] : []),
-          ...markers,
-        ]}
+        markers={[...baseMarkers, ...markers]}
         onPress={(position) => onPress?.(position)}
         onDrag={camera.handleDrag}
         onCameraChange={camera.handleCameraChange}

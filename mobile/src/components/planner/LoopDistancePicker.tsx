@@ -1,8 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import {
   convertLengthToMeters,
   convertMetersToLength,
@@ -18,6 +19,8 @@ import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
 import { Stepper } from '../common/Stepper';
 
+const FOUR_CHIP_MIN_WIDTH = 350;
+
 interface LoopDistancePickerProps {
   distanceM: number;
   onChange: (distanceM: number) => void;
@@ -28,6 +31,7 @@ export function LoopDistancePicker({ distanceM, onChange }: LoopDistancePickerPr
   /** Non-null while the sheet is open. */
   const [customLength, setCustomLength] = useState<number | null>(null);
   const selectedLength = convertMetersToLength(distanceM, units);
+  const chipCount = useIsNarrowForText(FOUR_CHIP_MIN_WIDTH) ? 3 : 4;
   const range = getLoopLengthRange(units);
   const formatLength = (length: number) => `${length} ${units}`;
 
@@ -38,14 +42,8 @@ export function LoopDistancePicker({ distanceM, onChange }: LoopDistancePickerPr
 
   return (
     <View style={styles.row}>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Loop length"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {listLoopLengths(selectedLength, units).map((length) => (
+      <View role="radiogroup" aria-label="Loop length" style={[styles.row, styles.chips]}>
+        {listLoopLengths(selectedLength, units, chipCount).map((length) => (
           <Chip
             key={length}
             label={formatLength(length)}
@@ -53,7 +51,7 @@ export function LoopDistancePicker({ distanceM, onChange }: LoopDistancePickerPr
             onPress={() => selectLength(length)}
           />
         ))}
-      </ScrollView>
+      </View>
       <IconButton
         label="Other length"
         icon={Plus}
@@ -86,5 +84,5 @@ export function LoopDistancePicker({ distanceM, onChange }: LoopDistancePickerPr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  chips: { flexGrow: 1, gap: spacing.xs },
+  chips: { flex: 1 },
 });

@@ -5,6 +5,7 @@ export function OfflineBanner() {
   return (
     <Banner
       icon={WifiOff}
+      isCompact
       message="You're offline. Saved routes still work; planning needs a connection."
     />
   );

@@ -39,18 +39,6 @@ export function clampZoom(zoom: number, maxZoom = MAX_TILE_ZOOM): number {
   return Math.min(maxZoom, Math.max(MIN_TILE_ZOOM, zoom));
 }
 
-export function padViewport({ size, insets }: Viewport, padding: number): Viewport {
-  return {
-    size,
-    insets: {
-      top: insets.top + padding,
-      right: insets.right + padding,
-      bottom: insets.bottom + padding,
-      left: insets.left + padding,
-    },
-  };
-}
-
 export function projectToView(point: LatLon, camera: MapCamera, size: MapSize): ViewPosition {
   const worldSize = getWorldSize(camera.zoom);
   const center = projectToMercator(camera.center);

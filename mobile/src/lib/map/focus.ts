@@ -1,20 +1,16 @@
 import type { LatLon } from '@hoofway/core';
 import type { CameraTarget, MapCamera } from '../../types/mapView';
-import {
-  arePointsVisible,
-  getCenteredCamera,
-  getFittedCamera,
-  padViewport,
-  type Viewport,
-} from './camera';
+import { arePointsVisible, getCenteredCamera, getFittedCamera, type Viewport } from './camera';
 
 /** Zooms at which the map shows a district, the ways around a stable, and the next junction. */
 export const MAP_ZOOMS = { district: 12, surroundings: 14, junction: 16 } as const;
 
 const MAX_FIT_ZOOM = 15;
-const FIT_PADDING = 32;
+const FIT_PADDING = 26;
 /** A point nearer than this to the view's edge has its marker cut off. */
 const REVEAL_PADDING = 20;
+/** The strip above the bottom inset that holds the map credit. */
+const CREDIT_HEIGHT = 20;
 
 /**
  * What the camera shows. `points` must not be empty.
@@ -25,6 +21,18 @@ const REVEAL_PADDING = 20;
 export type MapFocus =
   | { type: 'follow'; point: LatLon; zoom: number }
   | { type: 'fit' | 'reveal'; points: readonly LatLon[] };
+
+function padViewport({ size, insets }: Viewport, padding: number): Viewport {
+  return {
+    size,
+    insets: {
+      top: insets.top + padding,
+      right: insets.right + padding,
+      bottom: insets.bottom + CREDIT_HEIGHT + padding,
+      left: insets.left + padding,
+    },
+  };
+}
 
 /** The target that shows `focus`, whatever the camera showed before. */
 export function getFocusTarget(focus: MapFocus, viewport: Viewport): CameraTarget {

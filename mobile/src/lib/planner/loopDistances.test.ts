@@ -9,5 +9,5 @@ test.each(['km', 'mi'] as const)('the server accepts both ends of the range in %
 });
 
 test('a custom length replaces the longest preset', () => {
-  expect(listLoopLengths(6, 'km')).toEqual([5, 6, 8, 12]);
+  expect(listLoopLengths(6, 'km', 4)).toEqual([5, 6, 8, 12]);
 });

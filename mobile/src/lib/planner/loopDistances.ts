@@ -28,9 +28,9 @@ export function getLoopLengthRange(units: Units): { min: number; max: number } {
   };
 }
 
-/** The presets in ascending order; a custom `selectedLength` replaces the longest. */
-export function listLoopLengths(selectedLength: number, units: Units): number[] {
-  const presets = PRESET_LENGTHS[units];
+/** The first `count` presets in ascending order; a custom `selectedLength` replaces the longest. */
+export function listLoopLengths(selectedLength: number, units: Units, count: number): number[] {
+  const presets = PRESET_LENGTHS[units].slice(0, count);
   if (presets.includes(selectedLength)) return presets;
   return [...presets.slice(0, -1), selectedLength].sort((first, second) => first - second);
 }

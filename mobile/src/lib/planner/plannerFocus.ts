@@ -12,6 +12,7 @@ export function getPlannerFocus(
   defaultStart: LatLon | null,
 ): MapFocus | null {
   if (routePoints && plan.mode === 'loop') return { type: 'fit', points: routePoints };
-  if (plan.points.length > 0) return { type: 'reveal', points: routePoints ?? plan.points };
+  if (plan.points.length > 0)
+    return { type: 'reveal', points: [...plan.points, ...(routePoints ?? [])] };
   return defaultStart && { type: 'follow', point: defaultStart, zoom: MAP_ZOOMS.surroundings };
 }
