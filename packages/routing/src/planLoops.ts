@@ -1,6 +1,7 @@
 import {
   createSeededRandom,
   MAX_LOOP_DISTANCE_M,
+  MIN_LOOP_DISTANCE_M,
   type LoopRequest,
   type PlannedRoute,
 } from '@hoofway/core';
@@ -13,14 +14,16 @@ import { snapLoopStart } from './search/snapping';
 
 const MAX_LOOP_COUNT = 3;
 const MAX_OVERLAP = 0.5;
+/** A best loop below this share of the target length prompts a wider search. */
+const MIN_LENGTH_SHARE = 0.8;
 /** A loop that scores this much worse than the best is no alternative worth showing. */
 const MAX_SCORE_GAP = 1.5;
 
 function selectDistinctLoops(loops: Loop[]): Loop[] {
-  const [best, ...others] = loops.sort((first, second) => first.score - second.score);
-  const selected = [best];
-  for (const loop of others) {
-    if (selected.length === MAX_LOOP_COUNT || loop.score > best.score + MAX_SCORE_GAP) break;
+  loops.sort((first, second) => first.score - second.score);
+  const selected: Loop[] = [];
+  for (const loop of loops) {
+    if (selected.length === MAX_LOOP_COUNT || loop.score > loops[0].score + MAX_SCORE_GAP) break;
     if (selected.every((other) => getOverlap(loop, other) <= MAX_OVERLAP)) selected.push(loop);
   }
   return selected;
@@ -34,12 +37,25 @@ export function planLoops(
   graph: Graph,
   { start, distanceM, seed = 0 }: LoopRequest,
 ): PlannedRoute[] {
+  if (!(distanceM >= MIN_LOOP_DISTANCE_M && distanceM <= MAX_LOOP_DISTANCE_M)) {
+    throw new RangeError(
+      `distanceM is ${distanceM}, but must be ${MIN_LOOP_DISTANCE_M} to ${MAX_LOOP_DISTANCE_M}.`,
+    );
+  }
   const position = snapLoopStart(graph, start);
   const random = createSeededRandom(seed);
-  for (let reachM = distanceM; reachM < 2 * MAX_LOOP_DISTANCE_M; reachM *= 2) {
-    const loops = findLoops(graph, position, { targetM: distanceM, reachM, random });
-    if (loops.length === 0) continue;
-    return selectDistinctLoops(loops).map(({ path }) => buildRoute(graph, [path], []));
+  const findWithin = (reachM: number) =>
+    findLoops(graph, position, { targetM: distanceM, reachM, random });
+
+  let loops = selectDistinctLoops(findWithin(distanceM));
+  // In a sparse network, the loop nearest the target may be longer than the first search reaches.
+  for (let reachM = 2 * distanceM; reachM <= 2 * MAX_LOOP_DISTANCE_M; reachM *= 2) {
+    if (loops.length > 0 && loops[0].lengthM >= MIN_LENGTH_SHARE * distanceM) break;
+    loops = selectDistinctLoops([...loops, ...findWithin(reachM)]);
+    if (loops.length > 0) break;
   }
-  throw new PlanningError('no_route', 0, 'The ways open to horses around start form no loop.');
+  if (loops.length === 0) {
+    throw new PlanningError('no_route', 0, 'The ways open to horses around start form no loop.');
+  }
+  return loops.map(({ path }) => buildRoute(graph, [path], []));
 }

@@ -68,7 +68,7 @@ function shortlistClosingArcs(search: LoopSearch, via: number): number[] {
       if (!inbound.isSettled[head] || vertexZones[head] !== vertexZones[tail]) continue;
       const isReversal = onward.parentArcs[tail] === (arc ^ 1) || inbound.parentArcs[head] === arc;
       // An arc of the inbound tree closes the same loop as the arc before it.
-      const isDuplicate = tail !== via && inbound.parentArcs[tail] === (arc ^ 1);
+      const isDuplicate = inbound.parentArcs[tail] === (arc ^ 1);
       if (isReversal || isDuplicate) continue;
       const estimate = {
         lengthM: onward.lengthsM[tail] + edgeLengthsM[arc >> 1] + inbound.lengthsM[head],
@@ -110,11 +110,18 @@ function findLoopsThrough(search: LoopSearch, via: number): Loop[] {
   const closingArcs = shortlistClosingArcs(search, via);
   scaleArcCosts(search, outboundArcs, 1);
 
-  return closingArcs.map((closingArc) => {
-    const onwardArcs = traceArcs(graph, search.onward, graph.arcTails[closingArc]).slice(1);
-    const inboundArcs = traceArcs(graph, search.inbound, graph.arcTails[closingArc ^ 1]);
-    const returnArcs = inboundArcs.reverse().map((arc) => arc ^ 1);
-    const arcs = removeSpurs([...outboundArcs, ...onwardArcs, closingArc, ...returnArcs]);
+  const onwardPaths = closingArcs.map((arc) => [
+    ...outboundArcs,
+    ...traceArcs(graph, search.onward, graph.arcTails[arc]).slice(1),
+    arc,
+  ]);
+  // The outbound leg and the inbound tree alone also form a loop, which has no closing arc.
+  if (search.inbound.isSettled[via]) onwardPaths.push(outboundArcs);
+
+  return onwardPaths.map((onwardArcs) => {
+    const lastVertex = graph.arcTails[onwardArcs[onwardArcs.length - 1] ^ 1];
+    const inboundArcs = traceArcs(graph, search.inbound, lastVertex).map((arc) => arc ^ 1);
+    const arcs = removeSpurs([...onwardArcs, ...inboundArcs.reverse()]);
     return evaluateLoop(graph, { from: start, to: start, arcs }, search.targetM);
   });
 }

@@ -1,6 +1,8 @@
 import type { Graph } from '../graph/graph';
 import { getRiddenFraction, type Path } from '../search/edgePosition';
 
+/** Adds to the logarithm of the cost, so that a long main road outweighs any fault of shape. */
+const LINEAR_COST_WEIGHT = 0.08;
 const LENGTH_TOLERANCE = 0.045;
 const LENGTH_MISS_PENALTY = 0.6;
 const LENGTH_ERROR_WEIGHT = 4;
@@ -29,6 +31,7 @@ export function scoreLoop(measures: LoopMeasures, targetM: number): number {
   const roundness = (4 * Math.PI * enclosedAreaM2) / (lengthM * lengthM);
   return (
     Math.log(cost / lengthM) +
+    (LINEAR_COST_WEIGHT * cost) / lengthM +
     LENGTH_ERROR_WEIGHT * lengthError +
     (lengthError > LENGTH_TOLERANCE ? LENGTH_MISS_PENALTY : 0) +
     (REPEAT_WEIGHT * repeatedM) / lengthM -
@@ -65,9 +68,10 @@ export function evaluateLoop(graph: Graph, path: Path, targetM: number): Loop {
     if (fraction === 0) return;
     const stepM = fraction * graph.edgeLengthsM[arc >> 1];
     const earlierM = edgeLengthsM.get(arc >> 1) ?? 0;
-    // Leaving and returning in one direction rides the two different parts of the start's edge.
-    const isOtherPart = index === arcs.length - 1 && arc === arcs[0];
-    if (!isOtherPart) repeatedM += Math.min(earlierM, stepM);
+    // Returning in the direction of departure completes the start's edge and repeats none of it.
+    const isCompletion =
+      index === arcs.length - 1 && arc === arcs[0] && earlierM < graph.edgeLengthsM[arc >> 1];
+    if (!isCompletion) repeatedM += Math.min(earlierM, stepM);
     edgeLengthsM.set(arc >> 1, earlierM + stepM);
     lengthM += stepM;
     cost += fraction * arcCosts[arc];

@@ -5,6 +5,7 @@ import type { MeasuredTree } from '../search/growTree';
 const VIA_COUNT = 7;
 /** The outbound leg takes this share of the loop's length. */
 export const OUTBOUND_SHARE = { min: 0.15, max: 0.35 };
+const LENGTH_ERROR_WEIGHT = 2;
 const COST_WEIGHT = 0.25;
 
 /** True if an edge other than the tree's own leads on from `vertex`, so it is on no dead end. */
@@ -48,7 +49,7 @@ export function selectViaVertices(
       const lengthM = tree.lengthsM[vertex];
       const progressM = eastM * directionX + northM * directionY;
       const score =
-        (2 * Math.abs(lengthM - legM) - progressM) / legM +
+        (LENGTH_ERROR_WEIGHT * Math.abs(lengthM - legM) - progressM) / legM +
         (COST_WEIGHT * tree.costs[vertex]) / (lengthM + 1);
       if (score < best.score) best = { vertex, score };
     }

@@ -1,7 +1,13 @@
 import type { Instruction } from '@hoofway/core';
-import { getJunctionArcs, getWayName, type Graph } from '../graph/graph';
+import { getJunctionArcs, getWayClass, getWayName, type Graph } from '../graph/graph';
 import { CATEGORIES } from '../rules/categories';
-import { findManeuver, getArcAngleDeg, getManeuverForAngle, type Maneuver } from './junction';
+import {
+  findManeuver,
+  getArcAngleDeg,
+  getManeuverForAngle,
+  isWrongWay,
+  type Maneuver,
+} from './junction';
 import type { RouteGeometry, RouteStep } from './routeGeometry';
 
 /** Junctions this close together look like one from the saddle, and get one instruction. */
@@ -47,6 +53,13 @@ function isReversal(steps: readonly RouteStep[], index: number): boolean {
   return steps[index].arc === (steps[index - 1].arc ^ 1);
 }
 
+/** A rider counts the ways that leave a roundabout, but not its entries, footways or paths. */
+function isRoundaboutExit(graph: Graph, arc: number): boolean {
+  const { category, isRoundabout } = getWayClass(graph, arc >> 1);
+  const isProminent = CATEGORIES[category].rank > CATEGORIES.path.rank;
+  return isProminent && !isRoundabout && !isWrongWay(graph, arc);
+}
+
 /** Returns null unless the route enters a roundabout at `entryIndex` and leaves it again. */
 function guideThroughRoundabout(
   graph: Graph,
@@ -60,20 +73,13 @@ function guideThroughRoundabout(
 
   const passedExitCount = steps.slice(entryIndex + 1, exitIndex).filter(({ arc }) => {
     const branches = getJunctionArcs(graph, graph.arcTails[arc]);
-    return branches.some((branch) => branch !== arc && isRoundaboutExit(graph, branch));
+    return branches.some((branch) => isRoundaboutExit(graph, branch));
   }).length;
   const ordinal = EXIT_ORDINALS[passedExitCount] ?? `${passedExitCount + 1}th`;
   const exit = steps[exitIndex];
   const { type } = getManeuverForAngle(getArcAngleDeg(graph, approach.arc, exit.arc));
   const text = `Take the ${ordinal} exit at the roundabout onto ${describeWay(graph, exit)}`;
   return { instruction: { atIndex: steps[entryIndex].atIndex, type, text }, exitIndex };
-}
-
-/** A rider counts the roads that leave a roundabout, but not entries, pavements or cycle paths. */
-function isRoundaboutExit(graph: Graph, arc: number): boolean {
-  const way = graph.wayClasses[graph.edgeClassIndexes[arc >> 1]];
-  const isEntry = way.access !== 'forbidden' && graph.arcCosts[arc] === Infinity;
-  return !way.isRoundabout && !isEntry && CATEGORIES[way.category].rank >= 2;
 }
 
 function findStepManeuver(graph: Graph, steps: readonly RouteStep[], index: number) {

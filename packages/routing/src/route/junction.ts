@@ -1,8 +1,8 @@
 import { getTurnAngleDeg } from '@hoofway/core';
 import { getJunctionArcs, getWayClass, type Graph } from '../graph/graph';
-import { CATEGORIES } from '../rules/categories';
+import { CATEGORIES, isRoad } from '../rules/categories';
 
-export type Side = 'left' | 'right';
+type Side = 'left' | 'right';
 
 export type Maneuver =
   | { action: 'turn' | 'turnSharply' | 'bear' | 'keep'; type: Side }
@@ -14,7 +14,7 @@ const MIN_TURN_ANGLE_DEG = 45;
 const MIN_SHARP_ANGLE_DEG = 135;
 /** A branch that is not this much farther from straight ahead than the route makes a fork. */
 const FORK_MARGIN_DEG = 30;
-/** A road that bends by up to this angle still draws a rider along. */
+/** Up to this angle, a way that continues past a merging branch only bends. */
 const MAX_CONTINUATION_ANGLE_DEG = 75;
 
 /** The change of direction from arriving on `inArc` to leaving on `outArc`; positive is right. */
@@ -32,6 +32,11 @@ export function getManeuverForAngle(angleDeg: number): Maneuver {
   return { action: 'continue', type: 'straight' };
 }
 
+/** True if `arc` runs against a one-way that is open in the other direction. */
+export function isWrongWay({ arcCosts }: Graph, arc: number): boolean {
+  return arcCosts[arc] === Infinity && arcCosts[arc ^ 1] < Infinity;
+}
+
 function getRank(graph: Graph, arc: number): number {
   return CATEGORIES[getWayClass(graph, arc >> 1).category].rank;
 }
@@ -43,23 +48,42 @@ function getContinuity(graph: Graph, inArc: number, outArc: number): number {
   return getRank(graph, outArc) >= getRank(graph, inArc) ? 1 : 0;
 }
 
+/** True if `branch` is the other half of the road where an island divides it. */
+function isOncomingCarriageway(graph: Graph, inArc: number, branch: number): boolean {
+  const way = getWayClass(graph, branch >> 1);
+  return (
+    isWrongWay(graph, branch) &&
+    isRoad(way.category) &&
+    way.category === getWayClass(graph, inArc >> 1).category &&
+    graph.edgeNameIndexes[branch >> 1] === graph.edgeNameIndexes[inArc >> 1]
+  );
+}
+
 /**
  * The maneuver from `inArc` onto `outArc`, or null if a rider would take `outArc` without being
  * told. Forbidden ways count as branches, since a rider sees them.
  */
 export function findManeuver(graph: Graph, inArc: number, outArc: number): Maneuver | null {
-  const branches = getJunctionArcs(graph, graph.arcTails[outArc]);
-  if (branches.length <= 2) return null;
+  const branches = getJunctionArcs(graph, graph.arcTails[outArc]).filter(
+    (branch) => branch !== outArc && branch !== (inArc ^ 1),
+  );
+  if (branches.length === 0) return null;
   const angleDeg = getArcAngleDeg(graph, inArc, outArc);
   const magnitudeDeg = Math.abs(angleDeg);
+  const continuity = getContinuity(graph, inArc, outArc);
+
+  if (continuity > 0 && magnitudeDeg <= MAX_CONTINUATION_ANGLE_DEG) {
+    const isNoChoice = (branch: number) =>
+      Math.abs(getArcAngleDeg(graph, inArc, branch)) >= MIN_SHARP_ANGLE_DEG ||
+      (magnitudeDeg < MIN_TURN_ANGLE_DEG && isOncomingCarriageway(graph, inArc, branch));
+    if (branches.every(isNoChoice)) return null;
+  }
   if (magnitudeDeg >= MIN_TURN_ANGLE_DEG) return getManeuverForAngle(angleDeg);
 
-  const continuity = getContinuity(graph, inArc, outArc);
   let hasLeftFork = false;
   let hasRightFork = false;
   let isLeavingWay = false;
   for (const branch of branches) {
-    if (branch === outArc || branch === (inArc ^ 1)) continue;
     const branchAngleDeg = getArcAngleDeg(graph, inArc, branch);
     const branchMagnitudeDeg = Math.abs(branchAngleDeg);
     const branchContinuity = getContinuity(graph, inArc, branch);
@@ -69,7 +93,7 @@ export function findManeuver(graph: Graph, inArc: number, outArc: number): Maneu
       if (branchAngleDeg < angleDeg) hasLeftFork = true;
       else hasRightFork = true;
     }
-    if (branchContinuity > continuity && branchMagnitudeDeg <= MAX_CONTINUATION_ANGLE_DEG) {
+    if (branchContinuity > continuity && branchMagnitudeDeg < MIN_SHARP_ANGLE_DEG) {
       isLeavingWay = true;
     }
   }

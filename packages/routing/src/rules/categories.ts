@@ -5,7 +5,7 @@ interface CategoryProperties {
   wayType: WayType;
   /** The rider's word for an unnamed way. */
   noun: string;
-  /** Visual prominence at a junction. Ways of rank 3 and above are public roads. */
+  /** Visual prominence at a junction. */
   rank: number;
 }
 
@@ -54,6 +54,9 @@ const HIGHWAY_CATEGORIES = new Map<string | undefined, WayCategory>([
   ['construction', 'construction'],
 ]);
 
+const ROAD_WAY_TYPES: WayType[] = ['lane', 'road', 'mainRoad'];
+const TRAIL_CATEGORIES: WayCategory[] = ['track', 'path', 'footway', 'cycleway'];
+
 const RIDING_DESIGNATIONS = [
   'bridleway',
   'public_bridleway',
@@ -84,7 +87,7 @@ const UNPAVED_SURFACES = [
 ];
 
 export function isRoad(category: WayCategory): boolean {
-  return CATEGORIES[category].wayType === 'lane' || CATEGORIES[category].rank >= 3;
+  return ROAD_WAY_TYPES.includes(CATEGORIES[category].wayType);
 }
 
 export function hasRidingDesignation(tags: Tags): boolean {
@@ -96,9 +99,8 @@ export function getCategory(tags: Tags): WayCategory | null {
   const category = HIGHWAY_CATEGORIES.get(tags.highway);
   if (!category) return null;
   if (tags.motorroad === 'yes') return 'motorway';
-  const isTrail = category === 'track' || CATEGORIES[category].rank === 1;
   const isForRiding = hasRidingDesignation(tags) || tags.horse === 'designated';
-  return isTrail && isForRiding ? 'bridleway' : category;
+  return TRAIL_CATEGORIES.includes(category) && isForRiding ? 'bridleway' : category;
 }
 
 export function isUnpaved(tags: Tags): boolean {

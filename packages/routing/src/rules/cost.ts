@@ -3,22 +3,22 @@ import type { Access } from './access';
 import { isRoad, type WayCategory } from './categories';
 import { getMaxSpeedKmh, hasValue, type Tags } from './tags';
 
-const TRAIL_FACTORS = { unpaved: 1.15, paved: 2.3 };
+const TRAIL_FACTORS = { unpaved: 1.15, paved: 2.6 };
 const ROAD_FACTORS: Partial<Record<WayCategory, number>> = {
-  serviceRoad: 2.9,
-  street: 2.8,
-  lane: 2.8,
-  road: 5.5,
+  serviceRoad: 2.75,
+  street: 2.65,
+  lane: 2.65,
+  road: 4.2,
 };
 const UNPAVED_ROAD_MULTIPLIER = 0.6;
-const MAIN_ROAD_FACTORS = { secondary: 36, primary: 48, trunk: 80 };
-const MAIN_ROAD_CROSSING_COSTS = { secondary: 150, primary: 250, trunk: 600 };
+const MAIN_ROAD_FACTORS = { secondary: 62, primary: 75, trunk: 110 };
+const MAIN_ROAD_CROSSING_COSTS = { secondary: 100, primary: 160, trunk: 600 };
 const ROAD_CROSSING_COST = 30;
 
 const FAST_TRAFFIC_KMH = 70;
 const FAST_TRAFFIC_MULTIPLIER = 1.3;
 const MULTI_LANE_MULTIPLIER = 1.5;
-const DIFFICULT_TERRAIN_MULTIPLIER = 2;
+const DIFFICULT_TERRAIN_MULTIPLIER = 1.4;
 const CONDITIONAL_ACCESS_MULTIPLIER = 2;
 const ACCESS_MULTIPLIERS: Partial<Record<Access, number>> = {
   unconfirmed: 1.4,
