@@ -95,6 +95,7 @@ function readCsvTrack(text: string): TrackFile {
       record_delimiter: ['\r\n', '\r', '\n'],
       from_line: lineNumber + 1,
       comment: '#',
+      comment_no_infix: true,
       trim: true,
       relax_column_count: true,
       skip_records_with_empty_values: true,

@@ -1,5 +1,5 @@
 import { SECOND_MS, type AlarmReason } from '@hoofway/core';
-import { getInactivityDeadlineMs, restartInactivityWindow } from './inactivity';
+import { restartInactivityWindow, updateInactivityDeadline } from './inactivity';
 import { changePhase, COUNTDOWN_NOTIFICATION_ID, REMINDER_NOTIFICATION_ID } from './phase';
 import type { Countdown } from './state';
 import { emitSafetySpeech, type Step } from './step';
@@ -107,7 +107,7 @@ export function checkAlarmDeadlines(step: Step): void {
     if (nowMs >= countdown.deadlineMs) raiseAlarm(step, 'inactivity');
     else emitCountdownSignals(step, countdown);
   } else if (phase === 'recording' && alarmEnabled) {
-    const deadlineMs = getInactivityDeadlineMs(step);
+    const deadlineMs = updateInactivityDeadline(step);
     if (nowMs >= deadlineMs) startCountdown(step);
     else scheduleWakeUpNotification(step, deadlineMs);
   }

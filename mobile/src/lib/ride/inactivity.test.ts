@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@hoofway/core';
 import {
   createFix,
   createSession,
-  getSeeds,
+  getRange,
   ridePath,
   stayAt,
   type Position,
@@ -26,7 +26,7 @@ describe('a stationary rider', () => {
   });
 
   it('gets it within 2 min of the threshold on 99% of phones with 12 m of GPS error', () => {
-    const detectedSeeds = getSeeds(100).filter((seed) => {
+    const detectedSeeds = getRange(100).filter((seed) => {
       const session = createSession();
       stayAt(session, [0, 0], 12 * 60, { errorM: 12, seed });
       return session.getCountdownTimesMs().length > 0;
@@ -148,9 +148,11 @@ describe('a moving rider gets no countdown', () => {
     expect(session.getCountdownTimesMs()).toEqual([]);
   });
 
-  it('with one fix every 30 s', () => {
+  it.each([30, 60, 120])('with one fix every %i s', (intervalSec) => {
     const session = createSession({ settings: { inactivityMin: 5 } });
-    session.deliverFixes(getSeeds(60).map((index) => createFix([index * 50, 0], index * 30)));
+    session.deliverFixes(
+      getRange(20).map((index) => createFix([index * intervalSec * 1.5, 0], index * intervalSec)),
+    );
 
     expect(session.getCountdownTimesMs()).toEqual([]);
   });
@@ -158,7 +160,7 @@ describe('a moving rider gets no countdown', () => {
   it('when 12 min of fixes arrive in one late batch', () => {
     const session = createSession();
     session.nowMs += 12 * MINUTE_MS;
-    const fixes = getSeeds(12 * 60).map((second) => createFix([second * 2, 0], second));
+    const fixes = getRange(12 * 60).map((second) => createFix([second * 2, 0], second));
     session.sendEvent({ type: 'fixes', fixes });
 
     expect(session.ride.phase).toBe('recording');

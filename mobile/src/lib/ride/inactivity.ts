@@ -54,17 +54,38 @@ function hasSpreadSamples(samples: PositionSample[]): boolean {
 
 function dropSamplesWhile(step: Step, hasMoved: (samples: PositionSample[]) => boolean): void {
   const { transient, ride } = step;
-  while (transient.samples.length >= DISTANT_SAMPLE_COUNT && hasMoved(transient.samples)) {
+  while (transient.samples.length > 1 && hasMoved(transient.samples)) {
     const [oldest, ...rest] = transient.samples;
-    // The dropped sample is the first of the six that show the movement.
-    const movedUntilMs = oldest.atMs + DISTANT_SAMPLE_COUNT * SAMPLE_INTERVAL_MS;
+    // The dropped sample is the first of those that show the movement.
+    const movedUntilMs = Math.min(
+      oldest.atMs + DISTANT_SAMPLE_COUNT * SAMPLE_INTERVAL_MS,
+      rest[rest.length - 1].atMs,
+    );
     ride.inactivity.windowStartMs = Math.max(ride.inactivity.windowStartMs, movedUntilMs);
     transient.samples = rest;
   }
 }
 
-export function getInactivityDeadlineMs({ ride, context }: Step): number {
+/** Turns the current interval's fixes into a sample if the interval is over at `atMs`. */
+function closeInterval(step: Step, atMs: number): void {
+  const { transient } = step;
+  const { intervalFixes } = transient;
+  if (intervalFixes.length === 0 || atMs - intervalFixes[0].atMs < SAMPLE_INTERVAL_MS) return;
+  transient.samples = [...transient.samples, getMedianSample(intervalFixes)];
+  transient.intervalFixes = [];
+  dropSamplesWhile(step, hasDistantSamples);
+}
+
+function getDeadlineMs({ ride, context }: Step): number {
   return ride.inactivity.windowStartMs + context.settings.inactivityMin * MINUTE_MS;
+}
+
+/** Applies the window's samples and returns the time at which the countdown is due. */
+export function updateInactivityDeadline(step: Step): number {
+  const { nowMs } = step.context;
+  closeInterval(step, nowMs);
+  if (nowMs >= getDeadlineMs(step) - SPREAD_CHECK_LEAD_MS) dropSamplesWhile(step, hasSpreadSamples);
+  return getDeadlineMs(step);
 }
 
 export function restartInactivityWindow({ ride, transient, context }: Step): void {
@@ -106,16 +127,6 @@ function isPhoneMotionless(step: Step): boolean {
 /** Adds one fix to the window, unless the motion sensor shows that it can only be drift. */
 export function addInactivityFix(step: Step, fix: PositionSample): void {
   if (isPhoneMotionless(step)) return;
-  const { transient } = step;
-  const { intervalFixes } = transient;
-  if (intervalFixes.length === 0 || fix.atMs - intervalFixes[0].atMs < SAMPLE_INTERVAL_MS) {
-    transient.intervalFixes = [...intervalFixes, fix];
-    return;
-  }
-  transient.samples = [...transient.samples, getMedianSample(intervalFixes)];
-  transient.intervalFixes = [fix];
-  dropSamplesWhile(step, hasDistantSamples);
-  if (fix.atMs >= getInactivityDeadlineMs(step) - SPREAD_CHECK_LEAD_MS) {
-    dropSamplesWhile(step, hasSpreadSamples);
-  }
+  closeInterval(step, fix.atMs);
+  step.transient.intervalFixes = [...step.transient.intervalFixes, fix];
 }

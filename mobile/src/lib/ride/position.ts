@@ -45,6 +45,18 @@ function extendRejectedRun({ transient, context }: Step, fix: PlausibleFix): boo
   return context.nowMs - sinceMs >= RESYNC_AFTER_MS;
 }
 
+/**
+ * A first fix has no other fix time to be compared with. One that predates the ride is rejected
+ * unless it follows another such fix, so a wrong phone clock costs one fix and no more.
+ */
+function rejectCachedFirstFix({ ride, transient, context }: Step, fix: PlausibleFix): boolean {
+  const run = transient.rejectedRun;
+  const predatesRide = fix.timestampMs < ride.timerStartMs - MAX_FIRST_FIX_AGE_MS;
+  if (!predatesRide || (run && canFollow(run.lastFix, fix))) return false;
+  transient.rejectedRun = { lastFix: fix, sinceMs: context.nowMs };
+  return true;
+}
+
 function updateHeading({ ride: { position } }: Step, fix: PlausibleFix): void {
   const origin = position.headingOrigin;
   if (origin) {
@@ -56,8 +68,9 @@ function updateHeading({ ride: { position } }: Step, fix: PlausibleFix): void {
 
 /** Makes `fix` the latest one. Returns false for a duplicate, late or cached fix and for a jump. */
 export function updatePosition(step: Step, fix: PlausibleFix): boolean {
-  const { position, track, timerStartMs } = step.ride;
+  const { position, track } = step.ride;
   const previous = position.latestFix;
+  if (!previous && rejectCachedFirstFix(step, fix)) return false;
   if (previous && !canFollow(previous, fix)) {
     if (!extendRejectedRun(step, fix)) return false;
     track.hasGap = true;
@@ -65,10 +78,6 @@ export function updatePosition(step: Step, fix: PlausibleFix): boolean {
   step.transient.rejectedRun = null;
   position.latestFix = fix;
   position.receivedAtMs = step.context.nowMs;
-
-  // A first fix has no other fix time to be compared with. If it predates the ride it only serves
-  // as the reference for the second, so a wrong phone clock costs this one fix and no more.
-  if (!previous && fix.timestampMs < timerStartMs - MAX_FIRST_FIX_AGE_MS) return false;
   updateHeading(step, fix);
   return true;
 }

@@ -1,7 +1,9 @@
 import { getShortDistanceQuantity, type InstructionType, type Units } from '@hoofway/core';
 import type { Turn } from '../state';
 
-const IMMEDIATE_TURN_M = 10;
+const IMMEDIATE_M = 15;
+/** Below this, distances are not rounded and would claim more precision than GPS has. */
+const MIN_SPOKEN_M = 20;
 
 const UNIT_NAMES: Record<string, string> = {
   m: 'metres',
@@ -19,7 +21,7 @@ const CHAINED_TURN_TEXTS: Record<InstructionType, string> = {
 };
 
 export function formatSpokenDistance(distanceM: number, units: Units): string {
-  const { value, unit } = getShortDistanceQuantity(distanceM, units);
+  const { value, unit } = getShortDistanceQuantity(Math.max(MIN_SPOKEN_M, distanceM), units);
   return `${value} ${UNIT_NAMES[unit]}`;
 }
 
@@ -29,8 +31,7 @@ export function formatTurnPhrase(
   distanceM: number,
   units: Units,
 ): string {
-  const lead =
-    distanceM < IMMEDIATE_TURN_M ? 'Now' : `In ${formatSpokenDistance(distanceM, units)},`;
+  const lead = distanceM < IMMEDIATE_M ? 'Now' : `In ${formatSpokenDistance(distanceM, units)},`;
   const action = turn.text.charAt(0).toLowerCase() + turn.text.slice(1);
   const chain = chainedTurns.map(({ type }) => `, then ${CHAINED_TURN_TEXTS[type]}`);
   return `${lead} ${action}${chain.join('')}.`;
@@ -38,6 +39,6 @@ export function formatTurnPhrase(
 
 /** "Gate in 100 metres." */
 export function formatHazardPhrase(text: string, distanceM: number, units: Units): string {
-  if (distanceM < IMMEDIATE_TURN_M) return `${text} just ahead.`;
+  if (distanceM < IMMEDIATE_M) return `${text} just ahead.`;
   return `${text} in ${formatSpokenDistance(distanceM, units)}.`;
 }

@@ -3,6 +3,7 @@ import { planRoute } from '@hoofway/routing';
 import { createGridWays, createTestGraph } from '../../../../../dev/routing/testGraph';
 import { restoreRide } from '../engine';
 import {
+  createFix,
   createRoute,
   createSession,
   getVibrationCues,
@@ -286,6 +287,14 @@ describe('Home to stable', () => {
     stayAt(session, [900, 0], 1);
 
     expect(session.view).toMatchObject({ guidanceStatus: 'guiding', isHeadingHome: true });
+  });
+
+  it('does not take a cached fix at the stable for the arrival', () => {
+    const session = createSession({ findRoute: findOnGraph });
+    navigateHome(session, [0, 0]);
+    session.deliverFixes([createFix([0, 0], -3_600), createFix([900, 0], 1)]);
+
+    expect(session.view.guidanceStatus).toBe('guiding');
   });
 
   it('resumes a paused ride', () => {

@@ -68,6 +68,6 @@ export function getVibrationCues(session: RideSession) {
   return session.getEffects('vibrate').map(({ cue }) => cue);
 }
 
-export function getSeeds(count: number): number[] {
-  return Array.from({ length: count }, (_, seed) => seed);
+export function getRange(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index);
 }
