@@ -43,7 +43,7 @@ test('reads all 4,625 tracks and 310 steps of de-herrenberg', async () => {
 
 describe.each([
   ['de-herrenberg', '2020', 'Herrenberg', 'Kuppingen'],
-  ['de-north-bayreuth', '2014', 'Bindlach', 'Harsdorf'],
+  ['de-north-bayreuth', '2014', 'Neudrossenfeld', 'Harsdorf'],
   ['gb-rutland', '2026', 'Oakham', 'Uppingham'],
   ['li-liechtenstein', '2021', 'Vaduz', 'Balzers'],
   ['nl-utrecht', '2015', 'Houten', 'Zeist'],

@@ -39,5 +39,8 @@ export function getSpellings(text: string): string[][] {
   const standardWords = splitWords(replaceLetters(text.toLowerCase().normalize(), DIGRAPHS)).map(
     (word) => (Object.hasOwn(ABBREVIATIONS, word) ? ABBREVIATIONS[word] : word),
   );
-  return plainWords.join() === standardWords.join() ? [plainWords] : [plainWords, standardWords];
+  const spellings = [plainWords, standardWords];
+  // As one letter, so that mistyping it counts as one typo.
+  if (text.includes('ß')) spellings.push(splitWords(text.replaceAll('ß', 's')));
+  return [...new Map(spellings.map((words) => [words.join(), words])).values()];
 }

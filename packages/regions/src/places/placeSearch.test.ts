@@ -64,6 +64,7 @@ describe('the first result', () => {
     ['an abbreviation', 'Mill Rd', 'Mill Road'],
     ['St for Saint', 'St. Eloi', 'Saint-Éloi'],
     ['a missing letter', 'Herenberg', 'Herrenberg'],
+    ['a missing ß', 'Hauptstrae', 'Hauptstraße'],
     ['an extra letter', 'Herrenbergg', 'Herrenberg'],
     ['a wrong letter', 'Herrenburg', 'Herrenberg'],
     ['swapped letters', 'Herrenbreg', 'Herrenberg'],

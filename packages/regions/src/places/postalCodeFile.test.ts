@@ -36,6 +36,11 @@ test.each([
     'a row without a position',
     'postcode,place,lat,lon\n71158,Postfach,,\n71159,Mötzingen,48.5333,8.7667',
   ],
+  ['a GeoNames download saved as CSV', '"DE";71159.0;"Mötzingen";;;;;;;48,5333;8,7667;4'],
+  [
+    'a business code',
+    'postcode,place,lat,lon\n75008 CEDEX 08,Paris,48,2\n71159,Mötzingen,48.5333,8.7667',
+  ],
 ])('reads %s', async (_, content) => {
   expect(await readEntries(content)).toEqual([ENTRY]);
 });
@@ -59,6 +64,8 @@ test.each([
     'not valid for encoding utf-8',
     Buffer.from('postcode,place,lat,lon\n71159,Mötzingen,48,8', 'latin1'),
   ],
+  ['line 2: "9.490" is not a postal code', 'postcode;lat;lon\n9.490;47,1;9,5'],
+  ['it has no row with a postal code', 'postcode,lat,lon\n'],
 ])('names the cause: %s', async (expectedMessage, content) => {
   await expect(readEntries(content)).rejects.toThrow(expectedMessage);
 });

@@ -19,46 +19,52 @@ const COLUMN_NAMES = {
 
 interface Layout {
   delimiter: string;
-  /** False for GeoNames, where a quotation mark is an ordinary character. */
+  /** False for GeoNames' own download, where a quotation mark is an ordinary character. */
   isQuoted: boolean;
   firstLineNumber: number;
   /** Column indexes; `placeName` is -1 in a file without that column. */
   columns: Record<keyof typeof COLUMN_NAMES, number>;
 }
 
-/** GeoNames' download has no header and starts each line with a country code. */
-const GEONAMES_LINE = /^[A-Z]{2}(\t[^\t]*){10}/;
-const GEONAMES_LAYOUT: Layout = {
-  delimiter: '\t',
-  isQuoted: false,
-  firstLineNumber: 1,
-  columns: { code: 1, placeName: 2, lat: 9, lon: 10 },
-};
+/** GeoNames' download has no header. */
+const GEONAMES_COLUMNS = { code: 1, placeName: 2, lat: 9, lon: 10 };
+/** France's codes of companies and post boxes, such as "75008 CEDEX 08", are no locations. */
+const BUSINESS_CODE_PATTERN = /^\d{5} [A-Z]{2}/;
 
 export interface PostalCodeFile {
   filePath: string;
   entries: PostalCodeEntry[];
 }
 
-function findHeaderLayout(line: string, lineNumber: number): Layout | undefined {
-  return DELIMITERS.map((delimiter) => {
-    const cells = line.split(delimiter).map(getCompactKey);
-    const findColumn = (names: string[]) => cells.findIndex((cell) => names.includes(cell));
-    const columns = {
-      code: findColumn(COLUMN_NAMES.code),
-      placeName: findColumn(COLUMN_NAMES.placeName),
-      lat: findColumn(COLUMN_NAMES.lat),
-      lon: findColumn(COLUMN_NAMES.lon),
-    };
-    return { delimiter, isQuoted: true, firstLineNumber: lineNumber + 1, columns };
-  }).find(({ columns }) => columns.code >= 0 && columns.lat >= 0 && columns.lon >= 0);
+/** The columns that `cells` name, or null if they are no header. */
+function findHeaderColumns(cells: string[]): Layout['columns'] | null {
+  const keys = cells.map(getCompactKey);
+  const findColumn = (names: string[]) => keys.findIndex((key) => names.includes(key));
+  const columns = {
+    code: findColumn(COLUMN_NAMES.code),
+    placeName: findColumn(COLUMN_NAMES.placeName),
+    lat: findColumn(COLUMN_NAMES.lat),
+    lon: findColumn(COLUMN_NAMES.lon),
+  };
+  return columns.code >= 0 && columns.lat >= 0 && columns.lon >= 0 ? columns : null;
 }
 
+function isGeoNamesRow(cells: string[]): boolean {
+  return cells.length > GEONAMES_COLUMNS.lon && /^[a-z]{2}$/.test(getCompactKey(cells[0]));
+}
+
+/** Finds the header or the first GeoNames row, below any title lines. */
 function findLayout(lines: string[]): Layout {
   for (const [index, line] of lines.slice(0, MAX_HEADER_LINE_NUMBER).entries()) {
-    if (GEONAMES_LINE.test(line)) return { ...GEONAMES_LAYOUT, firstLineNumber: index + 1 };
-    const layout = findHeaderLayout(line, index + 1);
-    if (layout) return layout;
+    for (const delimiter of DELIMITERS) {
+      const cells = line.split(delimiter);
+      const columns = findHeaderColumns(cells);
+      if (columns) return { delimiter, isQuoted: true, firstLineNumber: index + 2, columns };
+      if (isGeoNamesRow(cells)) {
+        const isQuoted = delimiter !== '\t' || line.startsWith('"');
+        return { delimiter, isQuoted, firstLineNumber: index + 1, columns: GEONAMES_COLUMNS };
+      }
+    }
   }
   throw new Error(
     'expected a GeoNames postal code file, or a header with the columns postcode, lat and lon',
@@ -72,16 +78,20 @@ function parseDegrees(cell: string, maxDegrees: number, label: string): number {
   throw new Error(`${label} "${cell}" is not a number from -${maxDegrees} to ${maxDegrees}`);
 }
 
-/** Returns null for a row without a position, which both GeoNames and Code-Point contain. */
+/** Returns null for a row that is empty or describes no location. */
 function parseRow(cells: string[], { columns }: Layout, lineNumber: number) {
   const getCell = (index: number) => cells[index]?.trim() ?? '';
   if (getCell(columns.lat) === '' && getCell(columns.lon) === '') return null;
   const lat = parseDegrees(getCell(columns.lat), 90, `line ${lineNumber}: latitude`);
   const lon = parseDegrees(getCell(columns.lon), 180, `line ${lineNumber}: longitude`);
-  // Files also list company and post-box codes, such as "75008 CEDEX 08", which are no locations.
-  const code = parsePostalCode(getCell(columns.code));
+  const codeCell = getCell(columns.code);
+  if (BUSINESS_CODE_PATTERN.test(codeCell)) return null;
+  // A tool that read the column as floating-point numbers appends ".0".
+  const code = parsePostalCode(codeCell.replace(/\.0$/, ''));
+  if (!code)
+    throw new Error(`line ${lineNumber}: ${JSON.stringify(codeCell)} is not a postal code`);
   const placeName = getCell(columns.placeName).replace(/\s+/g, ' ').normalize();
-  return code ? { code, placeName, lat, lon } : null;
+  return { code, placeName, lat, lon };
 }
 
 /** Spreadsheets drop the leading zeros of numeric codes, which have one length per country. */
@@ -91,7 +101,7 @@ function restoreLeadingZeros(entries: PostalCodeEntry[]): PostalCodeEntry[] {
   return entries.map((entry) => ({ ...entry, code: entry.code.padStart(codeLength, '0') }));
 }
 
-export function parsePostalCodeText(text: string): PostalCodeEntry[] {
+function parsePostalCodeText(text: string): PostalCodeEntry[] {
   const lines = text.split(/\r\n?|\n/);
   const layout = findLayout(lines);
   const entries: PostalCodeEntry[] = [];
@@ -108,6 +118,7 @@ export function parsePostalCodeText(text: string): PostalCodeEntry[] {
       return null;
     },
   });
+  if (entries.length === 0) throw new Error('it has no row with a postal code and a position');
   return restoreLeadingZeros(entries);
 }
 

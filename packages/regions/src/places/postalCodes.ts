@@ -25,7 +25,7 @@ export interface PostalCodeCollector {
 /** `text` in upper case with single spaces, or null if it does not have a postal code's form. */
 export function parsePostalCode(text: string): string | null {
   const code = text.trim().replace(/\s+/g, ' ').toUpperCase();
-  return /^(?=.*\d)[A-Z\d][A-Z\d -]{1,9}$/.test(code) ? code : null;
+  return /^[A-Z\d][A-Z\d -]{1,9}$/.test(code) ? code : null;
 }
 
 function incrementCount(counts: Map<string, number>, key: string): void {
@@ -55,7 +55,7 @@ export function createPostalCodeCollector(): PostalCodeCollector {
   return {
     addAddress(tagValue, city, { lat, lon }) {
       for (const code of tagValue.split(/[;,]/).map(parsePostalCode)) {
-        if (!code) continue;
+        if (!code || !/\d/.test(code)) continue;
         const key = getCompactKey(code);
         let group = groupsByKey.get(key);
         if (!group) {
