@@ -13,6 +13,7 @@ export const colors = {
   longPressFill: 'rgba(169, 199, 160, 0.28)',
   longPressFillOnLight: 'rgba(14, 18, 16, 0.22)',
   markerShadow: 'rgba(14, 18, 16, 0.35)',
+  riderHalo: 'rgba(31, 86, 217, 0.35)',
   accuracyFill: 'rgba(31, 86, 217, 0.16)',
   mapCreditFill: 'rgba(244, 240, 226, 0.85)',
   wayBridleway: '#D79BE0',

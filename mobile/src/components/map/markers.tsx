@@ -8,6 +8,14 @@ import { MarkerDisc } from './MarkerDisc';
 /** A path that ends this close to its start is a loop, and gets no end marker. */
 const LOOP_TOLERANCE_M = 60;
 
+/** The halo is wider than the stable's disc, so it still shows when the rider is at the stable. */
+const POSITION_DOT = (
+  <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox="0 0 44 44">
+    <Circle cx={22} cy={22} r={22} fill={colors.riderHalo} />
+    <Circle cx={22} cy={22} r={9} fill={colors.route} stroke={colors.lineCasing} strokeWidth={3} />
+  </Svg>
+);
+
 const HEADING_ARROW = (
   <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox="0 0 44 44">
     <Circle cx={22} cy={22} r={21} fill={colors.lineCasing} stroke={colors.markerShadow} />
@@ -18,7 +26,7 @@ const HEADING_ARROW = (
 export function createRiderMarker(position: LatLon, headingDeg: number | null): MapMarker {
   const marker = { label: 'Your position', position };
   return headingDeg === null
-    ? { ...marker, id: 'rider-dot', content: <MarkerDisc diameter={20} fillColor="route" /> }
+    ? { ...marker, id: 'rider-dot', content: POSITION_DOT }
     : { ...marker, id: 'rider-arrow', content: HEADING_ARROW, rotationDeg: headingDeg };
 }
 
@@ -27,7 +35,7 @@ export function createStableMarker(position: LatLon): MapMarker {
     id: 'stable',
     label: 'Stable',
     position,
-    content: <MarkerDisc diameter={38} fillColor="background" contentColor="accent" icon={House} />,
+    content: <MarkerDisc diameter={32} fillColor="background" contentColor="accent" icon={House} />,
   };
 }
 
@@ -36,7 +44,7 @@ export function createStartMarker(position: LatLon): MapMarker {
     id: 'start',
     label: 'Start point',
     position,
-    content: <MarkerDisc diameter={38} fillColor="route" text="A" />,
+    content: <MarkerDisc diameter={34} fillColor="route" text="A" />,
   };
 }
 
@@ -54,7 +62,7 @@ export function createEndMarker(position: LatLon): MapMarker {
     id: 'end',
     label: 'End point',
     position,
-    content: <MarkerDisc diameter={38} fillColor="background" text="B" />,
+    content: <MarkerDisc diameter={34} fillColor="background" text="B" />,
   };
 }
 
