@@ -6,7 +6,7 @@ import { createRideContent } from '../messages/messageContent';
 import { enqueueRideMessage } from '../outbox/enqueueMessage';
 import { listDeliveries } from '../outbox/listDeliveries';
 import type { RideContext } from '../rides/rideAccess';
-import { findRide, getHeartbeatChanges, getPurgeTime, updateRide } from '../rides/rideStore';
+import { getHeartbeatChanges, getPurgeTime, updateRide } from '../rides/rideStore';
 import { findAlarm, hasAlarmInState, saveAlarm } from './alarmStore';
 
 /** Queues a cancel for everyone alarmed in this ride; the outbox drops those that are not due one. */
@@ -26,14 +26,13 @@ export async function cancelAlarm(
   context: RideContext,
   alarmId: string,
 ): Promise<DeliveriesResponse> {
-  const { database, tokenHash, now } = context;
+  const { database, tokenHash, storedRide: ride, now } = context;
   const storedState = (await findAlarm(context, alarmId))?.state;
   if (!storedState) await enforceQuota(context, 'countdownsPerDevice', context.deviceHash);
   if (storedState !== 'cancelled') {
     await saveAlarm(database, { tokenHash, alarmId, state: 'cancelled', cancelledAt: now });
   }
 
-  const ride = await findRide(database, tokenHash);
   if (ride) {
     await updateRide(database, ride, getHeartbeatChanges(ride.heartbeatTimeoutMin, now));
     if (storedState === 'open' && !(await hasAlarmInState(database, tokenHash, ['open']))) {

@@ -10,7 +10,7 @@ export type Recipient = Pick<
 >;
 
 /** Addresses that differ only in case are one recipient. */
-export function computeAddressHash(address: string): Buffer {
+function computeAddressHash(address: string): Buffer {
   return computeHash(address.toLowerCase());
 }
 

@@ -9,7 +9,7 @@ import { HttpError } from './httpError';
 import { logResponse, serializeError, serializeRequest } from './logging';
 import { registerSecurityHeaders } from './securityHeaders';
 
-export const MAX_BODY_BYTES = 512 * 1_024;
+const MAX_BODY_BYTES = 512 * 1_024;
 const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
 
 /** Without this, a keep-alive connection that was busy at `close()` would hold up the shutdown. */

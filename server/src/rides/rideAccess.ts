@@ -2,10 +2,12 @@ import { tokenSchema } from '@hoofway/core';
 import { z } from 'zod';
 import { runTransaction, type ServerContext, type TransactionContext } from '../context';
 import type { Database } from '../database/database';
+import type { Ride } from '../database/schema';
 import { HttpError } from '../http/httpError';
-import { getWriter, type WriteRequest } from '../http/writer';
+import { getWriter, type Writer, type WriteRequest } from '../http/writer';
 import { enforceQuota } from '../limits/quotas';
 import { computeHash } from '../secrets';
+import { findRide } from './rideStore';
 
 export const tokenParamsSchema = z.object({ token: tokenSchema });
 
@@ -17,6 +19,8 @@ export interface RideContext extends TransactionContext {
   token: string;
   tokenHash: Buffer;
   deviceHash: Buffer;
+  /** The ride as it was when the lock was taken, if it existed. */
+  storedRide: Ride | undefined;
 }
 
 /** Every change to a ride, its alarms or its track takes this lock first. */
@@ -29,8 +33,24 @@ export function lockShareToken(database: Database, tokenHash: Buffer) {
     .executeTakeFirst();
 }
 
-async function lockOrBindShareToken(context: RideContext, ip: string, quotaGroup: QuotaGroup) {
-  const { database, tokenHash, deviceHash } = context;
+/** Takes the token's lock and reads the ride in one round trip, which is the common case. */
+function lockExistingRide(database: Database, tokenHash: Buffer): Promise<Ride | undefined> {
+  return database
+    .selectFrom('shareTokens')
+    .innerJoin('rides', 'rides.tokenHash', 'shareTokens.tokenHash')
+    .selectAll('rides')
+    .where('shareTokens.tokenHash', '=', tokenHash)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+async function lockOrBindShareToken(
+  context: TransactionContext,
+  tokenHash: Buffer,
+  { deviceHash, ip }: Writer,
+  quotaGroup: QuotaGroup,
+) {
+  const { database } = context;
   const binding = await lockShareToken(database, tokenHash);
   if (binding) return binding;
 
@@ -57,15 +77,22 @@ export function createRideWriter(context: ServerContext, quotaGroup: QuotaGroup)
     work: (context: RideContext) => Promise<Result>,
   ): Promise<Result> {
     const { token } = request.params;
-    const { deviceHash, ip } = getWriter(request);
+    const tokenHash = computeHash(token);
+    const writer = getWriter(request);
+    const { deviceHash } = writer;
     return runTransaction(context, async (transaction) => {
-      const rideContext = { ...transaction, token, tokenHash: computeHash(token), deviceHash };
-      const binding = await lockOrBindShareToken(rideContext, ip, quotaGroup);
+      const lockedRide = await lockExistingRide(transaction.database, tokenHash);
+      const binding = lockedRide
+        ? { deviceHash: lockedRide.deviceHash, purgedAt: null }
+        : await lockOrBindShareToken(transaction, tokenHash, writer, quotaGroup);
       if (!binding.deviceHash.equals(deviceHash)) {
         throw new HttpError(403, 'forbidden', 'The token is bound to another device id.');
       }
       if (binding.purgedAt) throw new HttpError(410, 'ride_deleted', 'The ride has been purged.');
-      return work(rideContext);
+
+      // A concurrent request may have created the ride before this one got the lock.
+      const storedRide = lockedRide ?? (await findRide(transaction.database, tokenHash));
+      return work({ ...transaction, token, tokenHash, deviceHash, storedRide });
     });
   };
 }

@@ -81,6 +81,16 @@ describe('POST /rides/:token/points', () => {
     expect((await ride.get('track')).body).toEqual({ points: createPoints(0, 5), nextIndex: 5 });
   });
 
+  it('stores each index once when overlapping batches arrive concurrently', async () => {
+    const ride = server.createRide();
+    await ride.put();
+    const pointCounts = [3, 9, 5, 7, 1, 8];
+    await Promise.all(
+      pointCounts.map((count) => ride.postBatch({ points: createPoints(0, count) })),
+    );
+    expect((await ride.get('track')).body.points).toEqual(createPoints(0, 9));
+  });
+
   it('answers a gap with the last stored index', async () => {
     const ride = server.createRide();
     await ride.postBatch({ points: createPoints(0, 2) });

@@ -21,11 +21,10 @@ export function findRide(database: Database, tokenHash: Buffer): Promise<Ride | 
 }
 
 export async function findOrCreateRide(
-  { database, token, tokenHash, deviceHash, now }: RideContext,
+  { database, token, tokenHash, deviceHash, storedRide, now }: RideContext,
   initialValues: { riderName: string; startedAt: Date; alarmEnabled?: boolean },
 ): Promise<Ride> {
-  const ride = await findRide(database, tokenHash);
-  if (ride) return ride;
+  if (storedRide) return storedRide;
   return database
     .insertInto('rides')
     .values({

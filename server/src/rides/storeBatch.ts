@@ -11,9 +11,8 @@ import {
   getFixChanges,
   getHeartbeatChanges,
   type RideChanges,
-  updateRide,
 } from './rideStore';
-import { appendTrackPoints } from './track';
+import { updateRideWithPoints } from './track';
 
 export const MAX_TRACK_POINT_COUNT = 500_000;
 
@@ -49,12 +48,13 @@ function isRepeatedBatch(ride: Ride, { lastSyncedIndex, points, state }: PointBa
   return !isHeartbeat && lastSyncedIndex + points.length < ride.pointCount;
 }
 
+/** Returns the ride's new point count. */
 async function applyBatch(
   context: RideContext,
   storedRide: Ride,
   batch: PointBatch,
   hasIndexGap: boolean,
-): Promise<Ride> {
+): Promise<number> {
   const { database, now } = context;
   const repeatedPointCount = storedRide.pointCount - (batch.lastSyncedIndex + 1);
   const newPoints = hasIndexGap ? [] : batch.points.slice(repeatedPointCount);
@@ -64,9 +64,7 @@ async function applyBatch(
     throw new HttpError(413, 'payload_too_large', message);
   }
 
-  await appendTrackPoints(database, storedRide, newPoints);
-  const ride = await updateRide(database, storedRide, {
-    pointCount,
+  await updateRideWithPoints(database, storedRide, newPoints, {
     riderName: batch.riderName,
     distanceM: Math.max(storedRide.distanceM, batch.distanceM ?? 0),
     batteryPct: batch.batteryPct,
@@ -76,23 +74,26 @@ async function applyBatch(
   });
 
   if (batch.countdown) await recordCountdown(context, batch.countdown);
-  else if (ride.signalLostAt) await reportSignalRestored(context, ride);
-  return ride;
+  else if (storedRide.signalLostAt) await reportSignalRestored(context, storedRide.tokenHash);
+  return pointCount;
 }
 
 export async function storeBatch(context: RideContext, batch: PointBatch): Promise<BatchResult> {
   const startedAt = new Date(batch.points[0]?.t ?? context.now);
-  let ride = await findOrCreateRide(context, { riderName: batch.riderName, startedAt });
+  const ride = await findOrCreateRide(context, { riderName: batch.riderName, startedAt });
   const hasIndexGap = batch.lastSyncedIndex >= ride.pointCount;
 
-  if (ride.state !== 'finished') ride = await applyBatch(context, ride, batch, hasIndexGap);
-  else if (!isRepeatedBatch(ride, batch)) {
+  const isFinished = ride.state === 'finished';
+  if (isFinished && !isRepeatedBatch(ride, batch)) {
     throw new HttpError(409, 'ride_finished', 'The ride is finished and accepts no new points.');
   }
 
+  const pointCount = isFinished
+    ? ride.pointCount
+    : await applyBatch(context, ride, batch, hasIndexGap);
   return {
     hasIndexGap,
-    lastSyncedIndex: ride.pointCount - 1,
+    lastSyncedIndex: pointCount - 1,
     deliveries: await listDeliveries(context.database, ride.tokenHash),
   };
 }

@@ -2,24 +2,31 @@ import type { SharedRouteResponse, TrackPoint, TrackResponse } from '@hoofway/co
 import type { Database } from '../database/database';
 import type { Ride } from '../database/schema';
 import { requireTombstone } from './rideAccess';
-import { convertToUtc } from './rideStore';
+import { convertToUtc, type RideChanges } from './rideStore';
 
-export const TRACK_PAGE_POINT_COUNT = 2_000;
+const TRACK_PAGE_POINT_COUNT = 2_000;
 
-export async function appendTrackPoints(
+/** Appends `points` and applies `changes` in one statement, because this is the busiest write. */
+export async function updateRideWithPoints(
   database: Database,
   { tokenHash, pointCount }: Ride,
   points: TrackPoint[],
+  changes: RideChanges,
 ): Promise<void> {
-  if (points.length === 0) return;
-  await database
-    .insertInto('trackChunks')
-    .values({
-      tokenHash,
-      startIndex: pointCount,
-      endIndex: pointCount + points.length,
-      points: JSON.stringify(points.map(convertToUtc)),
-    })
+  const endIndex = pointCount + points.length;
+  const insertChunk = database.insertInto('trackChunks').values({
+    tokenHash,
+    startIndex: pointCount,
+    endIndex,
+    points: JSON.stringify(points.map(convertToUtc)),
+  });
+  const update =
+    points.length > 0
+      ? database.with('chunk', () => insertChunk).updateTable('rides')
+      : database.updateTable('rides');
+  await update
+    .set({ ...changes, pointCount: endIndex })
+    .where('tokenHash', '=', tokenHash)
     .execute();
 }
 

@@ -4,7 +4,7 @@ import type { TransactionContext } from '../context';
 import type { AlarmRow, Ride } from '../database/schema';
 import { createRideContent } from '../messages/messageContent';
 import { enqueueRideMessage } from '../outbox/enqueueMessage';
-import { updateRide } from '../rides/rideStore';
+import { findRide, updateRide } from '../rides/rideStore';
 
 async function enqueueWarning(
   context: TransactionContext,
@@ -30,8 +30,12 @@ export async function reportLateReturn(context: TransactionContext, ride: Ride):
 }
 
 /** Does nothing during a countdown or alarm; a later batch then makes the report. */
-export async function reportSignalRestored(context: TransactionContext, ride: Ride): Promise<void> {
+export async function reportSignalRestored(
+  context: TransactionContext,
+  tokenHash: Buffer,
+): Promise<void> {
   const { database, now } = context;
+  const ride = (await findRide(database, tokenHash))!;
   // The watchdog never raises the countdown of an ended ride, so it does not count as open.
   const openStates: AlarmRow['state'][] = ride.endedAt ? ['open'] : ['open', 'countdown'];
   if (await hasAlarmInState(database, ride.tokenHash, openStates)) return;
