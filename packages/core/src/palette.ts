@@ -18,5 +18,11 @@ export const palette = {
   lineCasing: '#FFFFFF',
   mapLand: '#F4F0E2',
   mapGrid: '#DDD7C3',
+  mapBridleway: '#93398A',
+  mapTrack: '#96774A',
+  mapPavedTrack: '#B9AE98',
+  mapUnconfirmedWay: '#B09567',
+  mapForbiddenWay: '#A3A59D',
+  mapMainRoad: '#F6D2A8',
   mapText: '#3C443D',
 } as const;

@@ -55,7 +55,7 @@ function DownloadOffer({ center, name, title }: OfflineAreaOfferProps & { title:
     return (
       <AreaCard icon={CloudOff} iconColor="caution" title={title} subtitle="Can't reach Hoofway">
         <AppText color="textSecondary">
-          Check your connection, or download the map later under Offline maps in Settings.
+          Check your connection. You can download the map from Settings at any time.
         </AppText>
         {bundleNote}
         <Button label="Try again" variant="secondary" onPress={retry} />

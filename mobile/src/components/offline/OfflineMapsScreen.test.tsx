@@ -38,6 +38,12 @@ test('lists the bundled region without Update or Delete', async () => {
   expect(screen.queryByRole('button', { name: /Update|Delete/ })).toBeNull();
 });
 
+test('explains the line styles of the map', async () => {
+  await renderScreen();
+  expect(getHeading('Map key')).toBeVisible();
+  expect(screen.getByText('No horses')).toBeVisible();
+});
+
 test('shows the new data date after an update', async () => {
   const app = await renderStoredArea();
   app.server.clip = { ...app.server.clip, extractTimestamp: '2026-05-02T12:00:00Z' };

@@ -19,13 +19,13 @@ import { Skeleton } from '../common/Skeleton';
 import { AddAreaSheet } from './AddAreaSheet';
 import { formatAreaTitle } from './areaText';
 import { DownloadCard } from './DownloadCard';
+import { MapKey } from './MapKey';
 import { OfflineAreaOffer } from './OfflineAreaOffer';
 import { StoredAreaCard } from './StoredAreaCard';
 import { useOfflineMapsState } from './useOfflineMapsState';
 
 const CARD_SKELETON_HEIGHT = 160;
-const PURPOSE =
-  'With a map on your phone, Hoofway shows the way, reroutes and brings you home without signal.';
+const PURPOSE = 'See the way, reroute and get home without signal.';
 
 function AreaList({ state, stable }: { state: OfflineMapsState; stable: LatLon | null }) {
   const { areas, downloads } = state;
@@ -57,8 +57,9 @@ function AreaList({ state, stable }: { state: OfflineMapsState; stable: LatLon |
       ))}
       {bundledArea && <StoredAreaCard title="Included with Hoofway" area={bundledArea} />}
       <AppText variant="caption" color="textMuted">
-        The map along each saved route is kept too. Map data © OpenStreetMap contributors.
+        The map along each saved route is kept too.
       </AppText>
+      <MapKey />
     </>
   );
 }

@@ -6,7 +6,7 @@ import type { AreaRequest, OfflineArea } from '../../lib/offline/offlineMaps';
 const BYTES_PER_MEGABYTE = 1e6;
 
 export function formatSize(sizeBytes: number): string {
-  return `${Math.max(1, Math.round(sizeBytes / BYTES_PER_MEGABYTE))} MB`;
+  return `${Math.max(1, Math.round(sizeBytes / BYTES_PER_MEGABYTE))}\u00a0MB`;
 }
 
 export function formatAreaRadius(units: Units): string {

@@ -67,12 +67,12 @@ export function createMapStorage(fileSystem: FileSystemAdapter) {
     await fileSystem.remove(`maps/${collection}/${id}`);
   }
 
-  /** Also removes the directories that a kill left without a record. */
+  /** Also removes the directories whose record a kill left missing or a power loss left empty. */
   async function listRecords<Name extends Collection>(collection: Name): Promise<Records[Name][]> {
     const records: Records[Name][] = [];
     for (const id of await fileSystem.listDirectory(`maps/${collection}`)) {
       const bytes = await fileSystem.readBytes(getEntryPath(collection, id, RECORD_FILE));
-      if (bytes) records.push(JSON.parse(strFromU8(bytes)));
+      if (bytes?.length) records.push(JSON.parse(strFromU8(bytes)));
       else await removeEntry(collection, id);
     }
     return records;

@@ -255,6 +255,13 @@ describe('bundled region', () => {
     expect(await hasCenterTile(15)).toBe(true);
   });
 
+  test('is unpacked again when a power loss left its record empty', async () => {
+    await launchWithBundle(server.createBundledRegion());
+    device.disk.files.set('maps/areas/bundled/record.json', new Uint8Array());
+    await launchApp();
+    expect(maps.getState()).toMatchObject({ status: 'ready', areas: [{ isBundled: true }] });
+  });
+
   test('is replaced when an app update brings another archive', async () => {
     await launchWithBundle(server.createBundledRegion());
     server.dataVersion = 2;

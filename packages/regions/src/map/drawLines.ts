@@ -20,7 +20,7 @@ interface Stroke {
   dashesPt?: number[];
 }
 
-/** The strokes of one line type, by pass: all decks, then all casings, then all centre lines. */
+/** The strokes of one line type, by pass. Each pass covers all types, so that junctions merge. */
 type StrokePasses = Partial<Record<'parapet' | 'deck' | 'casing' | 'center', Stroke>>;
 
 function getStrokePasses(type: LineType, level: Level, zoom: number): StrokePasses {

@@ -6,8 +6,7 @@ export const MAP_COLORS = {
   text: palette.mapText,
   halo: '#FAF8EF',
   white: '#FFFFFF',
-  bridleway: '#93398A',
-  track: '#96774A',
+  bridleway: palette.mapBridleway,
   trackText: '#6B5230',
   water: '#A9CFE0',
   waterLine: '#7DB4D0',
@@ -51,7 +50,7 @@ export interface LineStyle {
   widths: WidthStops;
   /** Dash and gap lengths as multiples of the width. A dash of 0 is a dot. */
   dashes?: [number, number];
-  /** A solid line beneath, wider by `casingWidth`. */
+  /** A solid line beneath, wider by `getCasingWidthPt`. */
   casing?: string;
   /** Replaces line and casing below DETAILED_LINE_ZOOM, where neither dashes nor casings resolve. */
   overviewColor?: string;
@@ -68,24 +67,28 @@ export const LINE_STYLES: Record<LineType, LineStyle> = {
   ditch: { color: MAP_COLORS.water, widths: [0, 0, 0.5, 1, 2] },
   stream: { color: MAP_COLORS.waterLine, widths: [0, 0.5, 0.9, 1.6, 3] },
   river: { color: MAP_COLORS.water, widths: [1.2, 2, 3.4, 6, 12] },
-  forbidden: { color: '#A3A59D', widths: [0, 0, 0.9, 1.4, 2], dashes: [0, 2.6] },
+  forbidden: { color: palette.mapForbiddenWay, widths: [0, 0, 0.9, 1.4, 2], dashes: [0, 2.6] },
   steps: { color: '#8D9088', widths: [0, 0, 3, 5, 8], dashes: [0.22, 0.26], hasSquareDashes: true },
   privateWay: { color: '#BDB8A9', widths: [0, 0, 0.8, 1.4, 2.4], dashes: [2.5, 2.5] },
   unconfirmedWay: {
-    color: '#B09567',
+    color: palette.mapUnconfirmedWay,
     widths: [0, 0.7, 1.15, 1.8, 2.8],
     dashes: [1.4, 2.8],
     casing: UNPAVED_CASING,
   },
   path: {
-    color: '#86663A',
+    color: palette.mapTrack,
     widths: [0, 0.8, 1.4, 2.2, 3.2],
     dashes: [0, 2.1],
     casing: UNPAVED_CASING,
   },
-  pavedTrack: { color: '#B9AE98', widths: [0, 0.55, 1.4, 2.7, 5.5], overviewColor: '#CCC3AF' },
+  pavedTrack: {
+    color: palette.mapPavedTrack,
+    widths: [0, 0.55, 1.4, 2.7, 5.5],
+    overviewColor: '#CCC3AF',
+  },
   track: {
-    color: MAP_COLORS.track,
+    color: palette.mapTrack,
     widths: [0, 0.55, 1.25, 2.2, 3.6],
     dashes: [2.8, 2.3],
     casing: UNPAVED_CASING,
@@ -100,7 +103,7 @@ export const LINE_STYLES: Record<LineType, LineStyle> = {
     overviewColor: MAP_COLORS.white,
   },
   road: { color: '#FFF5D6', widths: [0.4, 1.6, 3.2, 6.5, 15], casing: '#BBA980' },
-  mainRoad: { color: '#F6D2A8', widths: [0.7, 2, 3.8, 7.5, 17], casing: '#D3A672' },
+  mainRoad: { color: palette.mapMainRoad, widths: [0.7, 2, 3.8, 7.5, 17], casing: '#D3A672' },
   motorway: { color: '#EDB7AB', widths: [1.1, 2.4, 4.2, 8.5, 20], casing: '#D1917F' },
   railway: {
     color: '#F1EFE8',

@@ -3,10 +3,10 @@ import { LRUCache } from 'lru-cache';
 import { getTileKey, TILE_SIZE_PX, type Bounds, type TileAddress } from '@hoofway/core';
 import { drawAreas } from './drawAreas';
 import { drawLines } from './drawLines';
-import { isAreaType, isLineType } from './featureTypes';
+import { isAreaType, isLineType, type FeatureType } from './featureTypes';
 import { drawLabel, type Label } from './labels/label';
 import { placeLabels } from './labels/placeLabels';
-import type { MapData } from './mapData';
+import type { MapData, MapFeature } from './mapData';
 import { MAP_COLORS } from './mapStyle';
 import {
   containsBox,
@@ -20,7 +20,7 @@ import {
 } from './planarGeometry';
 import type { TileView } from './tileView';
 
-const WEBP_QUALITY = 80;
+const WEBP_QUALITY = 75;
 /** Labels are placed for a square of this many tiles per side at once. */
 const METATILE_TILE_COUNT = 4;
 const MAX_CACHED_METATILE_COUNT = 256;
@@ -54,24 +54,23 @@ function snapBox({ minX, minY, maxX, maxY }: Box, stepPt: number): Box {
   };
 }
 
+/** Land cover and waterways. */
+function isGroundType(type: FeatureType): boolean {
+  return isAreaType(type)
+    ? type !== 'water' && type !== 'building'
+    : type === 'river' || type === 'stream' || type === 'ditch';
+}
+
+/** Water areas cover the centre lines of their rivers, and ways cover both. */
 function drawFeatures(view: TileView, map: MapData): void {
   const { boxPt, zoom } = view;
   const areas = map.findFeatures(padBox(boxPt, 1), zoom, isAreaType);
   const lines = map.findFeatures(padBox(boxPt, STROKE_MARGIN_PT), zoom, isLineType);
-  const isWaterway = ({ type }: { type: string }) => ['river', 'stream', 'ditch'].includes(type);
-  drawAreas(
-    view,
-    areas.filter(({ type }) => type !== 'water' && type !== 'building'),
-  );
-  drawLines(view, lines.filter(isWaterway));
-  drawAreas(
-    view,
-    areas.filter(({ type }) => type === 'water' || type === 'building'),
-  );
-  drawLines(
-    view,
-    lines.filter((line) => !isWaterway(line)),
-  );
+  for (const isGroundLayer of [true, false]) {
+    const isInLayer = ({ type }: MapFeature) => isGroundType(type) === isGroundLayer;
+    drawAreas(view, areas.filter(isInLayer));
+    drawLines(view, lines.filter(isInLayer));
+  }
 }
 
 /** Where sources overlap, their features are merged, because an extract need not fill its box. */
