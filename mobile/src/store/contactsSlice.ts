@@ -45,7 +45,3 @@ export const { selectContacts } = contactsSlice.selectors;
 export const selectAlarmContacts = createSelector([selectContacts], (contacts) =>
   contacts.filter((contact) => contact.getsAlarm && !contact.isUnsubscribed),
 );
-
-export const selectLinkContacts = createSelector([selectContacts], (contacts) =>
-  contacts.filter((contact) => contact.getsLiveLink && !contact.isUnsubscribed),
-);

@@ -1,15 +1,9 @@
 import { selectBattery, setBattery, setPermissions } from '../../store/deviceSlice';
 import { selectActiveRideId } from '../../store/rideSelectors';
 import { selectSettings } from '../../store/settingsSlice';
-import type { BatteryStatus } from '../../types/adapters';
+import { isBatteryLow } from '../readiness/rideReadiness';
 import type { Services } from './services';
 import { runIgnoringErrors } from './signals';
-
-const LOW_BATTERY_PCT = 15;
-
-export function isBatteryLow({ levelPct, isCharging }: BatteryStatus): boolean {
-  return levelPct !== null && levelPct <= LOW_BATTERY_PCT && !isCharging;
-}
 
 function warnOfLowBattery({ store, signals }: Services): void {
   const title = 'Your battery is low';
