@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useState, type ReactNode } from 'react';
+import { COMPACT_MAX_FONT_SCALE } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -13,7 +14,7 @@ interface FormSheetProps {
 
 /** A Sheet for the enclosing Formik form, which asks before it discards changes. */
 export function FormSheet({ title, submitLabel, onClose, children }: FormSheetProps) {
-  const { dirty, isSubmitting, submitForm } = useFormikContext();
+  const { dirty, isSubmitting, isValid, submitCount, submitForm } = useFormikContext();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   if (isConfirmingDiscard) {
@@ -30,11 +31,28 @@ export function FormSheet({ title, submitLabel, onClose, children }: FormSheetPr
       </Sheet>
     );
   }
+
+  // The invalid field may be scrolled out of view, so the footer points to it.
+  const footer = (
+    <>
+      {submitCount > 0 && !isValid && (
+        <AppText
+          variant="caption"
+          color="destructive"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          Not saved. Check the marked fields.
+        </AppText>
+      )}
+      <Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
+    </>
+  );
   return (
     <Sheet
       title={title}
       onClose={dirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={<Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />}
+      footer={footer}
     >
       {children}
     </Sheet>

@@ -11,7 +11,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -49,7 +49,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
+            <AppText
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton label="Close" icon={X} onPress={onClose} />

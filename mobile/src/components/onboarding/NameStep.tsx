@@ -24,7 +24,7 @@ export function NameStep() {
         <OnboardingStep
           step="name"
           title="What's your name?"
-          description="Your contacts see it on the live link and in an alarm. There is no account to create."
+          description="Your contacts see it in every message."
           footer={<Button label="Continue" onPress={submitForm} />}
         >
           <FormikTextField

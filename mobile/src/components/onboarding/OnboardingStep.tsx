@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { navigateBack } from '../../utils/navigation';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -27,6 +28,7 @@ export function OnboardingStep({
   footer,
   children,
 }: OnboardingStepProps) {
+  const isKeyboardVisible = useIsKeyboardVisible();
   const stepNumber = ONBOARDING_STEPS.indexOf(step) + 1;
   const header = (
     <View style={styles.header}>
@@ -55,7 +57,7 @@ export function OnboardingStep({
         <AppText role="heading" variant="title" color="accent">
           {title}
         </AppText>
-        <AppText color="textSecondary">{description}</AppText>
+        {!isKeyboardVisible && <AppText color="textSecondary">{description}</AppText>}
       </View>
       {children}
     </Screen>

@@ -20,7 +20,7 @@ export function StableStep() {
     <OnboardingStep
       step="first-stable"
       title="Where's your stable?"
-      description="One tap will bring you back here from anywhere on your ride."
+      description="One tap brings you back here from anywhere."
       skipLabel="Later"
       footer={<Button label="This is my stable" disabled={!draft} onPress={saveStable} />}
     >

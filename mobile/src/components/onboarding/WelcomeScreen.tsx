@@ -10,7 +10,7 @@ import { BenefitList } from './BenefitList';
 import { TrailIllustration } from './TrailIllustration';
 
 const BENEFITS = [
-  { icon: Route, title: 'Routes for horses', subtitle: 'Tracks and bridleways, guided by voice.' },
+  { icon: Route, title: 'Routes for horses', subtitle: 'Quiet tracks, guided by voice.' },
   { icon: House, title: 'Always a way home', subtitle: 'One tap, even without signal.' },
   { icon: ShieldCheck, title: 'An alarm if you fall', subtitle: 'Your people see where you are.' },
 ];

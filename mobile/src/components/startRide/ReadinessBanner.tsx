@@ -16,7 +16,7 @@ interface IssueDescription {
 export const ISSUE_DESCRIPTIONS: Record<ReadinessIssue, IssueDescription> = {
   locationDenied: {
     icon: MapPinOff,
-    message: 'Hoofway needs your location to record a ride and to send help.',
+    message: 'Hoofway needs your location to guide you and send help.',
     permission: 'foregroundLocation',
   },
   locationServiceOff: {
