@@ -31,11 +31,16 @@ export function createRideMap() {
   const container = getElement('map');
   const map = L.map(container, {
     zoomControl: !L.Browser.mobile,
+    // Leaflet defers layers until it has a view.
+    center: [0, 0],
+    zoom: MIN_TILE_ZOOM,
     minZoom: MIN_TILE_ZOOM,
     maxZoom: MAX_TILE_ZOOM,
   });
   map.attributionControl.setPrefix(false);
-  L.tileLayer('/tiles/{z}/{x}/{y}', { attribution: '© OpenStreetMap contributors' }).addTo(map);
+  const tileLayer = L.tileLayer('/tiles/{z}/{x}/{y}', {
+    attribution: '© OpenStreetMap contributors',
+  });
 
   const routeLine = createCasedLine({ color: palette.route, dashArray: '0.1 8' }).addTo(map);
   const trackLine = createCasedLine({ color: palette.track }).addTo(map);
@@ -56,6 +61,7 @@ export function createRideMap() {
     isFitting = true;
     map.invalidateSize({ pan: false }).fitBounds(L.latLngBounds(followedPoints), FIT_OPTIONS);
     isFitting = false;
+    tileLayer.addTo(map);
   }
 
   function setFollowing(value: boolean): void {
