@@ -2,6 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 import {
   createDocument,
   createNode,
+  createWay,
   DIAGONAL_TRACK,
   getPoint,
   importDocument,
@@ -47,5 +48,22 @@ test('gives only the country in a region without settlements', async () => {
   expect(createLocationDescriber([region])(getPoint(10, 10))).toEqual({
     text: null,
     country: 'AT',
+  });
+});
+
+test('takes settlement and country from the overlapping region that has data there', async () => {
+  const createTrack = (endM) => createWay({ highway: 'track' }, [3_000, 3_000], [endM, endM]);
+  const createVillage = (name, eastM) => createNode({ place: 'village', name }, eastM, 3_500);
+  const regions = await Promise.all([
+    importDocument(createDocument([DIAGONAL_TRACK, createVillage('Buchs', 1_000)]), {
+      country: 'CH',
+    }),
+    importDocument(createDocument([createTrack(4_000), createVillage('Schaan', 3_500)]), {
+      country: 'LI',
+    }),
+  ]);
+  expect(createLocationDescriber(regions)(getPoint(3_500, 3_500))).toEqual({
+    text: 'in Schaan',
+    country: 'LI',
   });
 });

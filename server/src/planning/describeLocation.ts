@@ -15,9 +15,10 @@ import {
 } from '@hoofway/regions';
 
 const SETTLEMENT_CENTER_RADIUS_M = 250;
+const MAX_SETTLEMENT_DISTANCE_M = 50_000;
 
 export interface LocationDescription {
-  /** "1.9 km west of Kuppingen" or "in Kuppingen"; null if the region has no settlement. */
+  /** "1.9 km west of Kuppingen" or "in Kuppingen"; null with no settlement in 50 km. */
   text: string | null;
   /** ISO 3166-1 alpha-2 code of the region. */
   country: string;
@@ -38,17 +39,22 @@ function formatLocation(settlement: Settlement, point: LatLon, units: Units): st
  * alarm message never waits for a file or a planning worker.
  */
 export function createLocationDescriber(regions: readonly Region[]): LocationDescriber {
-  const locatedRegions = regions.map((region) => ({
-    ...region,
-    findSettlement: createSettlementLocator(loadSettlements(region)),
-  }));
+  // One locator for all regions: where their bounds overlap, only one of them may have data.
+  const findSettlement = createSettlementLocator(
+    regions.flatMap((region) =>
+      loadSettlements(region).map((settlement) => ({ ...settlement, region })),
+    ),
+  );
   return (point, units = 'km') => {
-    const region = findRegionsAt(locatedRegions, point).at(0);
-    if (!region) return null;
-    const settlement = region.findSettlement(point);
-    return {
-      text: settlement && formatLocation(settlement, point, units),
-      country: region.country,
-    };
+    const coveringRegions = findRegionsAt(regions, point);
+    if (coveringRegions.length === 0) return null;
+    const settlement = findSettlement(point);
+    if (!settlement || getDistanceM(settlement, point) > MAX_SETTLEMENT_DISTANCE_M) {
+      return { text: null, country: coveringRegions[0].country };
+    }
+    const region = coveringRegions.includes(settlement.region)
+      ? settlement.region
+      : coveringRegions[0];
+    return { text: formatLocation(settlement, point, units), country: region.country };
   };
 }

@@ -18,7 +18,12 @@ interface CommandOptions {
 async function runImport(source: string, options: CommandOptions): Promise<void> {
   const regionDirectory = getRegionDirectory();
   const progressBar = new SingleBar(
-    { format: '{label} {bar} {percentage}% ({duration_formatted})', clearOnComplete: true },
+    {
+      format: '{label} {bar} {percentage}% ({duration_formatted})',
+      clearOnComplete: true,
+      // The default turns wrapping off in the terminal, where it would stay off after Ctrl-C.
+      linewrap: true,
+    },
     Presets.shades_classic,
   );
   progressBar.start(1, 0, { label: 'Starting' });

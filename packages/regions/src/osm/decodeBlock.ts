@@ -25,6 +25,11 @@ interface BlockContext {
   dateGranularityMs: number;
 }
 
+/** Without a prototype, V8 stores the keys in a hash table and not as one shape per key set. */
+function createTags(): Tags {
+  return Object.create(null);
+}
+
 function readDeltas(reader: PbfReader): number[] {
   const values = reader.readPackedSVarint();
   for (let index = 1; index < values.length; index++) values[index] += values[index - 1];
@@ -64,7 +69,7 @@ function readElement(
     else if (field === ElementField.values) reader.readPackedVarint(valueIndexes);
     else readField(field);
   }, null);
-  const tags: Tags = {};
+  const tags = createTags();
   for (let index = 0; index < keyIndexes.length; index++) {
     tags[getString(context, keyIndexes[index])] = getString(context, valueIndexes[index]);
   }
@@ -109,7 +114,7 @@ function* decodeDenseNodes(bytes: Uint8Array, context: BlockContext): Generator<
     lon += lons.readSVarint();
     const node = createNode(context, id, lat, lon);
     for (let keyIndex = readKeyIndex(); keyIndex !== 0; keyIndex = readKeyIndex()) {
-      node.tags ??= {};
+      node.tags ??= createTags();
       node.tags[getString(context, keyIndex)] = getString(context, keysAndValues.readVarint());
     }
     yield { type: 'node', node };

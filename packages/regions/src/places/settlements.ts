@@ -16,7 +16,7 @@ export interface Settlement extends LatLon {
   type: SettlementType;
 }
 
-export type SettlementLocator = (point: LatLon) => Settlement | null;
+export type SettlementLocator<Item = Settlement> = (point: LatLon) => Item | null;
 
 export function isSettlementType(placeTag: string): placeTag is SettlementType {
   return Object.hasOwn(SETTLEMENT_RADII_M, placeTag);
@@ -27,7 +27,7 @@ export function getRelativeDistance(settlement: Settlement, point: LatLon): numb
   return getDistanceM(settlement, point) / SETTLEMENT_RADII_M[settlement.type];
 }
 
-function createNearestLookup(settlements: Settlement[]): (point: LatLon) => Settlement {
+function createNearestLookup<Item extends LatLon>(settlements: Item[]): (point: LatLon) => Item {
   const spatialIndex = new Flatbush(settlements.length);
   for (const { x, y } of settlements.map(projectToMercator)) spatialIndex.add(x, y);
   spatialIndex.finish();
@@ -38,7 +38,9 @@ function createNearestLookup(settlements: Settlement[]): (point: LatLon) => Sett
 }
 
 /** The locator returns the settlement at the least relative distance, or null if there are none. */
-export function createSettlementLocator(settlements: readonly Settlement[]): SettlementLocator {
+export function createSettlementLocator<Item extends Settlement>(
+  settlements: readonly Item[],
+): SettlementLocator<Item> {
   const lookups = Object.keys(SETTLEMENT_RADII_M)
     .map((type) => settlements.filter((settlement) => settlement.type === type))
     .filter((group) => group.length > 0)
