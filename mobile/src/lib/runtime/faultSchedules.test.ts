@@ -12,6 +12,7 @@ const SCHEDULE_COUNT = Number(process.env.FAULT_SCHEDULE_COUNT ?? 10);
 const MAX_RIDE_SEC = 150;
 const AFTER_END_SEC = 20;
 const MAX_DELAY_SEC = 40;
+const WRITE_DELAY_SEC = 5;
 
 type Random = () => number;
 
@@ -31,14 +32,17 @@ function createFaultyNetwork(phone: TestPhone, random: Random): RequestIntercept
   };
 }
 
-/** Kills the app at random storage writes, and delays others so that events overlap them. */
+/** Kills the app at random storage writes, most often at delayed ones, which events overlap. */
 function injectDiskFaults(phone: TestPhone, random: Random) {
   const killRate = random() * 0.15;
   const delayRate = random() * 0.1;
   return phone.device.disk.intercept(async ({ type }) => {
     if (type !== 'write') return;
-    if (random() < killRate) phone.device.killApp();
-    else if (random() < delayRate) await phone.backend.waitFor(2 * SECOND_MS);
+    const { adapters } = phone.device;
+    const isDelayed = random() < delayRate;
+    if (isDelayed) await phone.backend.waitFor(WRITE_DELAY_SEC * SECOND_MS);
+    const isSameLaunch = phone.device.adapters === adapters;
+    if (isSameLaunch && random() < (isDelayed ? 0.5 : killRate)) phone.device.killApp();
   });
 }
 
@@ -93,7 +97,7 @@ it.each(seeds)('loses and doubles no point under fault schedule %i', async (seed
   }
   removeDiskFaults();
   phone.backend.setInterceptor((_, forward) => forward());
-  await phone.clock.advance(2 * SECOND_MS);
+  await phone.clock.advance(WRITE_DELAY_SEC * SECOND_MS);
   await phone.relaunch();
   pressButton(phone, false);
   await phone.clock.advance((MAX_DELAY_SEC + 15) * SECOND_MS);
