@@ -48,6 +48,7 @@ export function AppCard({ phone, frame, config }: AppCardProps) {
         onChange={(fontScale) => frame.relaunch({ fontScale })}
       />
       <div className="actions">
+        <button onClick={phone.pressBackButton}>Android back</button>
         <button disabled={!phone.device.isAppAlive()} onClick={phone.killApp}>
           Kill the app
         </button>

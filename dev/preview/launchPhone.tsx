@@ -7,6 +7,7 @@ import { applySeedData } from '../demo/seedData';
 import { assembleDevice } from '../fakes/assembleDevice';
 import { createFakeClock } from '../fakes/clock';
 import { createLeafletMapView } from '../map/createLeafletMapView';
+import { installBackButton } from './backButton';
 import {
   browserFilePicker,
   createFetchedRegion,
@@ -62,6 +63,7 @@ export async function launchPhone(options: PhoneOptions) {
   simulator.setClockSpeed(options.clockSpeed);
   stateSaver.startAutosave(simulator.rider);
 
+  const pressBackButton = installBackButton();
   applySafeArea(options.model);
   applyFontScale(options.fontScale);
   const MapView = createLeafletMapView(device.adapters.network);
@@ -84,6 +86,7 @@ export async function launchPhone(options: PhoneOptions) {
     runtime,
     simulator,
     router,
+    pressBackButton,
     killApp,
     saveState: () => stateSaver.saveState(simulator.rider),
     eraseState() {

@@ -4,6 +4,10 @@ body > div[style*='safe-area-inset-top'] {
   padding-bottom: var(--inset-bottom) !important;
 }
 
+.phone-document {
+  background: black;
+}
+
 .phone-document,
 .phone-document * {
   scrollbar-width: none;

@@ -43,6 +43,7 @@ export interface PhoneHandle {
   runtime: Runtime;
   simulator: Simulator;
   router: typeof router;
+  pressBackButton(): void;
   killApp(): void;
   saveState(): Promise<void>;
   /** Kills the app and deletes the saved state, so that the next page load is a first launch. */

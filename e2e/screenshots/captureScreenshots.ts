@@ -19,7 +19,6 @@ import type { Scene } from './scene';
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const DEVICE_SCALE_FACTOR = 2;
 const ANIMATION_DURATION_MS = 500;
-const TILE_TIMEOUT_MS = 10_000;
 
 const VARIANTS = [
   { name: 'regular', model: PHONE_MODELS.regular, fontScale: 1, hasLongestNames: false },
@@ -38,13 +37,20 @@ async function loadScenes(nameParts: string[]): Promise<Scene[]> {
   return scenes.filter(({ name }) => nameParts.some((part) => name.includes(part)));
 }
 
+/** Runs in the page. A map of a screen beneath the current one has no size. */
+function areMapsLoaded(): boolean {
+  return [...document.querySelectorAll('.leaflet-container')]
+    .filter((map) => map.clientHeight > 0)
+    .every(
+      (map) =>
+        map.querySelector('.leaflet-tile') &&
+        !map.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)'),
+    );
+}
+
 async function waitForRendering(page: Page) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.waitForFunction(
-    () => !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)'),
-    null,
-    { timeout: TILE_TIMEOUT_MS },
-  );
+  await page.waitForFunction(areMapsLoaded);
 }
 
 /** A failed scene is reported, and captured as far as it got. */
