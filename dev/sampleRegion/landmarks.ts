@@ -1,6 +1,5 @@
 import {
   HOME_VILLAGE,
-  LAKE,
   LEFT_TURN_BRIDLEWAY,
   MAIN_ROAD,
   PARALLEL_TRACK,
@@ -38,12 +37,11 @@ export const SAMPLE_LANDMARKS = {
     end: getPosition(getPointAlong(RIVERSIDE_BRIDLEWAY, STEPS_FRACTION + 0.025)),
     steps: getPosition(STEPS[0]),
   },
-  /** About 600 m to the only turn, which is to the left, and 400 m after it. */
+  /** About 600 m to the only turn, which is to the left, and 500 m after it. */
   leftTurn: {
     start: getPosition(getPointAlong(STABLE_BRIDLEWAY, 0.15)),
     turn: getPosition(LEFT_TURN_BRIDLEWAY[0]),
     end: getPosition(getPointAlong(LEFT_TURN_BRIDLEWAY, 0.4)),
   },
-  lake: getPosition(LAKE.center),
   outsideCoverage: projectPoint({ x: 40_000, y: 0 }),
 };

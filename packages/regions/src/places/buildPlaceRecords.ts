@@ -24,12 +24,20 @@ const MINOR_PLACE_IMPORTANCE = 0.3;
 const STREET_IMPORTANCE = 0.2;
 
 const OFF_ROAD_HIGHWAYS = ['bridleway', 'track', 'path', 'footway', 'cycleway', 'steps'];
+const POSTAL_CODE_LABEL = 'Postal code';
 const STABLE_LABEL = 'Riding stable';
 /** A settlement's node and outline, or a stable's yard and buildings, are one place. */
 const SAME_SETTLEMENT_DISTANCE_M = 3_000;
 const SAME_SITE_DISTANCE_M = 400;
 /** Ways of one name in one settlement are one street within this distance. */
 const SAME_STREET_DISTANCE_M = 1_500;
+
+interface PlaceCategory {
+  placeType: PlaceType;
+  /** The first words of the description. */
+  label: string;
+  importance: number;
+}
 
 interface Locators {
   findSettlement: SettlementLocator;
@@ -64,7 +72,7 @@ function roundDegrees(degrees: number): number {
 function createRecord(
   feature: NamedFeature,
   { findSettlement, findTown }: Locators,
-  [placeType, label, importance]: [PlaceType, string, number],
+  { placeType, label, importance }: PlaceCategory,
 ): PlaceRecord {
   const settlement = findSettlement(feature);
   const town = findTown(feature);
@@ -95,35 +103,47 @@ function createStableRecords(stables: NamedFeature[], locators: Locators): Place
     names: [...stable.names, STABLE_LABEL],
   }));
   return dropDuplicates(searchable, SAME_SITE_DISTANCE_M).map((stable) =>
-    createRecord(stable, locators, ['stable', STABLE_LABEL, STABLE_IMPORTANCE]),
+    createRecord(stable, locators, {
+      placeType: 'stable',
+      label: STABLE_LABEL,
+      importance: STABLE_IMPORTANCE,
+    }),
   );
 }
 
 /** One record per street and settlement, at the longest way of the street. */
 function createStreetRecords(segments: CollectedPlaces['streetSegments'], locators: Locators) {
-  const recordsByKey = new Map<string, PlaceRecord[]>();
+  const recordsByName = new Map<string, PlaceRecord[]>();
   for (const segment of segments.toSorted((first, second) => second.lengthM - first.lengthM)) {
     const label = OFF_ROAD_HIGHWAYS.includes(segment.type)
       ? formatTagValue(segment.type)
       : 'Street';
-    const record = createRecord(segment, locators, ['street', label, STREET_IMPORTANCE]);
-    const namesakes = recordsByKey.get(record.name) ?? [];
+    const record = createRecord(segment, locators, {
+      placeType: 'street',
+      label,
+      importance: STREET_IMPORTANCE,
+    });
+    const namesakes = recordsByName.get(record.name) ?? [];
     const isSameStreet = (other: PlaceRecord) =>
       other.locality === record.locality &&
       (other.description === record.description ||
         getDistanceM(other, record) < SAME_STREET_DISTANCE_M);
-    if (!namesakes.some(isSameStreet)) recordsByKey.set(record.name, [...namesakes, record]);
+    if (!namesakes.some(isSameStreet)) recordsByName.set(record.name, [...namesakes, record]);
   }
-  return [...recordsByKey.values()].flat();
+  return [...recordsByName.values()].flat();
 }
 
 function createPostalCodeRecord(entry: PostalCodeEntry, locators: Locators): PlaceRecord {
   const feature = { ...entry, names: [entry.code] };
-  const record = createRecord(feature, locators, ['postalCode', '', POSTAL_CODE_IMPORTANCE]);
+  const record = createRecord(feature, locators, {
+    placeType: 'postalCode',
+    label: POSTAL_CODE_LABEL,
+    importance: POSTAL_CODE_IMPORTANCE,
+  });
   return {
     ...record,
     name: `${entry.code} ${entry.placeName}`.trim(),
-    description: 'Postal code',
+    description: POSTAL_CODE_LABEL,
     locality: entry.placeName,
   };
 }
@@ -145,20 +165,16 @@ export function buildPlaceRecords(
     ...entry,
     placeName: entry.placeName || (locators.findSettlement(entry)?.name ?? ''),
   });
+  const createSettlementRecord = (place: NamedFeature & { type: string }, importance: number) =>
+    createRecord(place, locators, {
+      placeType: 'settlement',
+      label: formatTagValue(place.type),
+      importance,
+    });
   const records = [
-    ...settlements.map((settlement) =>
-      createRecord(settlement, locators, [
-        'settlement',
-        formatTagValue(settlement.type),
-        SETTLEMENT_IMPORTANCE[settlement.type],
-      ]),
-    ),
+    ...settlements.map((place) => createSettlementRecord(place, SETTLEMENT_IMPORTANCE[place.type])),
     ...dropDuplicates(places.minorPlaces, SAME_SITE_DISTANCE_M).map((place) =>
-      createRecord(place, locators, [
-        'settlement',
-        formatTagValue(place.type),
-        MINOR_PLACE_IMPORTANCE,
-      ]),
+      createSettlementRecord(place, MINOR_PLACE_IMPORTANCE),
     ),
     ...createStableRecords(places.stables, locators),
     ...createStreetRecords(places.streetSegments, locators),

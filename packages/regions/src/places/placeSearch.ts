@@ -127,8 +127,9 @@ function* findMatches(index: NameIndex, key: string, isWholeQuery: boolean): Gen
     yield* findPrefixMatches(index, key, PREFIX_SCORE);
   }
   if (key.length < MIN_TYPO_LENGTH) return;
-  for (const [postings] of index.fuzzyGet(key, 1).values())
+  for (const [postings] of index.fuzzyGet(key, 1).values()) {
     yield { postings, keyScore: TYPO_SCORE };
+  }
   for (const swapped of getTranspositions(key)) {
     yield { postings: index.get(swapped) ?? [], keyScore: TYPO_SCORE };
   }
