@@ -64,7 +64,7 @@ export function HistoryScreen() {
           <EmptyState
             icon={HistoryIcon}
             title="No rides yet"
-            message="Every ride you finish is kept here, with its map, distance and time."
+            message="Every ride you finish is kept here."
             action={{ label: 'Go for a ride', onPress: () => router.navigate('/') }}
           />
         }

@@ -71,7 +71,7 @@ function RideDetail({ ride, isSummary }: { ride: RideSummary; isSummary: boolean
             : stable && { type: 'fit', points: [stable] },
         track: line,
         stable,
-        markers: createEndpointMarkers(line),
+        markers: createEndpointMarkers(line, stable),
       }}
       toolbar={
         <>
@@ -104,36 +104,37 @@ function RideDetail({ ride, isSummary }: { ride: RideSummary; isSummary: boolean
         )
       }
     >
+      {areContactsUnnotified && (
+        <Banner
+          isCompact
+          tone="caution"
+          icon={CloudOff}
+          message="Your contacts haven't been told yet that you're back. Keep Hoofway open until you have signal."
+        />
+      )}
       <PanelHeading
         title={isSummary ? 'Ride saved' : title}
         subtitle={`${isSummary ? title : format(startedAt, 'EEE d MMMM yyyy')} · ${timeSpan}`}
       />
-      {areContactsUnnotified && (
-        <Banner
-          tone="caution"
-          icon={CloudOff}
-          message="Your contacts haven't been told yet that you're back. Keep Hoofway open until you have signal."
-          isCompact
-        />
-      )}
       {result.status === 'failed' && (
         <Banner
+          isCompact
           tone="error"
           message="The track couldn't be read from this phone. It has not been deleted."
           action={{ label: 'Try again', onPress: retry }}
         />
       )}
       {result.status === 'loaded' && track.length === 0 && (
-        <Banner message="No position was recorded on this ride." />
+        <Banner isCompact message="No position was recorded on this ride." />
       )}
       {gpxExport.hasFailed && (
-        <Banner tone="error" message="The ride couldn't be exported. Please try again." />
+        <Banner isCompact tone="error" message="The ride couldn't be exported. Please try again." />
       )}
       <RideFigures ride={ride} track={track} />
       {isDeleteSheetOpen && (
         <ConfirmSheet
           title="Delete this ride?"
-          message="Its track and figures will be removed for good, and its live link will stop showing the map."
+          message="Its track and figures will be removed, also from its live link."
           confirmLabel="Delete for good"
           onConfirm={deleteRide}
           onClose={() => setIsDeleteSheetOpen(false)}

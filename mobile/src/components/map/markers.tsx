@@ -5,8 +5,7 @@ import { colors } from '../../constants/theme';
 import { MARKER_SIZE, type MapMarker } from '../../types/mapView';
 import { MarkerDisc } from './MarkerDisc';
 
-/** A path that ends this close to its start is a loop, and gets no end marker. */
-const LOOP_TOLERANCE_M = 60;
+const ENDPOINT_TOLERANCE_M = 60;
 
 /** The halo is wider than the stable's disc, so it still shows when the rider is at the stable. */
 const POSITION_DOT = (
@@ -66,11 +65,22 @@ export function createEndMarker(position: LatLon): MapMarker {
   };
 }
 
-export function createEndpointMarkers(points: readonly LatLon[]): MapMarker[] {
+function isWithinTolerance(point: LatLon, other: LatLon | null): boolean {
+  return other !== null && getDistanceM(point, other) <= ENDPOINT_TOLERANCE_M;
+}
+
+/** Marks both ends of `points`, except where the marker would cover the stable's or the start's. */
+export function createEndpointMarkers(
+  points: readonly LatLon[],
+  stable: LatLon | null,
+): MapMarker[] {
   if (points.length === 0) return [];
   const start = points[0];
   const end = points[points.length - 1];
-  return getDistanceM(start, end) <= LOOP_TOLERANCE_M
-    ? [createStartMarker(start)]
-    : [createStartMarker(start), createEndMarker(end)];
+  return [
+    ...(isWithinTolerance(start, stable) ? [] : [createStartMarker(start)]),
+    ...(isWithinTolerance(end, stable) || isWithinTolerance(end, start)
+      ? []
+      : [createEndMarker(end)]),
+  ];
 }

@@ -47,7 +47,7 @@ function RouteDetail({ summary, importNotice }: RouteDetailProps) {
         route: route?.points,
         stable,
         markers: route
-          ? [...createHazardMarkers(route), ...createEndpointMarkers(route.points)]
+          ? [...createHazardMarkers(route), ...createEndpointMarkers(route.points, stable)]
           : [],
       }}
       toolbar={
@@ -71,10 +71,11 @@ function RouteDetail({ summary, importNotice }: RouteDetailProps) {
       }
     >
       <PanelHeading title={name} subtitle={`Saved ${format(createdAt, 'd MMMM yyyy')}`} />
-      {!!importNotice && <Banner tone="caution" message={importNotice} />}
+      {!!importNotice && <Banner isCompact tone="caution" message={importNotice} />}
       {result.status === 'loading' && <FiguresSkeleton label="Loading the route" />}
       {result.status === 'failed' && (
         <Banner
+          isCompact
           tone="error"
           message="The route couldn't be read from this phone. It has not been deleted."
           action={{ label: 'Try again', onPress: retry }}
@@ -82,7 +83,10 @@ function RouteDetail({ summary, importNotice }: RouteDetailProps) {
       )}
       {route && <RouteFigures route={route} />}
       {unpavedPct === null && (
-        <Banner message="Followed as drawn. Its surface, and whether horses may use it, have not been checked." />
+        <Banner
+          isCompact
+          message="Followed as drawn. Its surface, and whether horses may use it, have not been checked."
+        />
       )}
       {areOptionsOpen && (
         <RouteOptionsSheet

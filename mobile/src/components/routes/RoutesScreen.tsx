@@ -65,32 +65,29 @@ export function RoutesScreen() {
       <IconButton label="Plan route" icon={Plus} variant="primary" onPress={openPlanner} />
     </View>
   );
-  const banners = (
-    <View style={styles.banners}>
-      {!isOnline && <OfflineBanner />}
-      {gpxImport.hasFailed && (
-        <Banner
-          tone="error"
-          message={
-            gpxImport.error instanceof GpxError ? gpxImport.error.message : IMPORT_FAILURE_MESSAGE
-          }
-        />
-      )}
-    </View>
-  );
+  const { error } = gpxImport;
   return (
     <Screen
       header={<ScreenHeader title="Routes" trailing={actions} />}
       isScrollable={false}
       hasTabBar
     >
+      {gpxImport.hasFailed && (
+        <View style={styles.importFailure}>
+          <Banner
+            tone="error"
+            isCompact
+            message={error instanceof GpxError ? error.message : IMPORT_FAILURE_MESSAGE}
+          />
+        </View>
+      )}
       <SavedRouteList
-        header={!isOnline || gpxImport.hasFailed ? banners : null}
+        header={isOnline ? null : <OfflineBanner />}
         emptyState={
           <EmptyState
             icon={RouteIcon}
             title="No routes yet"
-            message="Plan a ride on quiet tracks, or import a GPX file, and it will wait for you here."
+            message="Plan one on quiet tracks, or import a GPX file."
             action={{ label: 'Plan your first route', onPress: openPlanner }}
           />
         }
@@ -101,5 +98,5 @@ export function RoutesScreen() {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.sm },
-  banners: { gap: spacing.sm },
+  importFailure: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
