@@ -5,7 +5,8 @@ import type { Tables } from './schema';
 
 export type Database = Kysely<Tables>;
 
-export const CONNECT_TIMEOUT_MS = 5 * SECOND_MS;
+/** Also bounds the wait for a free connection of the pool. */
+export const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Opens a connection pool. `poolConfig` overrides the timeouts, which suit short queries. */
 export function openDatabase(databaseUrl: string, poolConfig: pg.PoolConfig): Database {

@@ -4,7 +4,7 @@ import { runTransaction, type ServerContext, type TransactionContext } from '../
 import type { Database } from '../database/database';
 import type { Ride } from '../database/schema';
 import { HttpError } from '../http/httpError';
-import { getWriter, type Writer, type WriteRequest } from '../http/writer';
+import { getWriter, type WriteRequest } from '../http/writer';
 import { enforceQuota } from '../limits/quotas';
 import { computeHash } from '../secrets';
 import { findRide } from './rideStore';
@@ -44,27 +44,32 @@ function lockExistingRide(database: Database, tokenHash: Buffer): Promise<Ride |
     .executeTakeFirst();
 }
 
-async function lockOrBindShareToken(
-  context: TransactionContext,
-  tokenHash: Buffer,
-  { deviceHash, ip }: Writer,
-  quotaGroup: QuotaGroup,
-) {
-  const { database } = context;
-  const binding = await lockShareToken(database, tokenHash);
-  if (binding) return binding;
+interface TokenLock {
+  deviceHash: Buffer;
+  purgedAt?: Date | null;
+  ride?: Ride;
+  isNewToken?: boolean;
+}
 
-  const newBinding = await database
+/** Locks the token, and binds it to `deviceHash` if it is new. */
+async function lockOrBindShareToken(
+  database: Database,
+  tokenHash: Buffer,
+  deviceHash: Buffer,
+): Promise<TokenLock> {
+  const ride = await lockExistingRide(database, tokenHash);
+  if (ride) return { deviceHash: ride.deviceHash, ride };
+
+  const { numInsertedOrUpdatedRows } = await database
     .insertInto('shareTokens')
     .values({ tokenHash, deviceHash })
     .onConflict((conflict) => conflict.doNothing())
-    .returning(['deviceHash', 'purgedAt'])
-    .executeTakeFirst();
-  if (!newBinding) return (await lockShareToken(database, tokenHash))!;
+    .executeTakeFirstOrThrow();
+  if (numInsertedOrUpdatedRows === 1n) return { deviceHash, isNewToken: true };
 
-  await enforceQuota(context, `${quotaGroup}PerDevice`, deviceHash);
-  await enforceQuota(context, `${quotaGroup}PerIp`, ip);
-  return newBinding;
+  // A concurrent request may create the ride before this one gets the lock.
+  const binding = (await lockShareToken(database, tokenHash))!;
+  return { ...binding, ride: await findRide(database, tokenHash) };
 }
 
 /**
@@ -78,21 +83,22 @@ export function createRideWriter(context: ServerContext, quotaGroup: QuotaGroup)
   ): Promise<Result> {
     const { token } = request.params;
     const tokenHash = computeHash(token);
-    const writer = getWriter(request);
-    const { deviceHash } = writer;
+    const { deviceHash, ip } = getWriter(request);
     return runTransaction(context, async (transaction) => {
-      const lockedRide = await lockExistingRide(transaction.database, tokenHash);
-      const binding = lockedRide
-        ? { deviceHash: lockedRide.deviceHash, purgedAt: null }
-        : await lockOrBindShareToken(transaction, tokenHash, writer, quotaGroup);
-      if (!binding.deviceHash.equals(deviceHash)) {
+      const lock = await lockOrBindShareToken(transaction.database, tokenHash, deviceHash);
+      if (!lock.deviceHash.equals(deviceHash)) {
         throw new HttpError(403, 'forbidden', 'The token is bound to another device id.');
       }
-      if (binding.purgedAt) throw new HttpError(410, 'ride_deleted', 'The ride has been purged.');
+      if (lock.purgedAt) throw new HttpError(410, 'ride_deleted', 'The ride has been purged.');
 
-      // A concurrent request may have created the ride before this one got the lock.
-      const storedRide = lockedRide ?? (await findRide(transaction.database, tokenHash));
-      return work({ ...transaction, token, tokenHash, deviceHash, storedRide });
+      const storedRide = lock.ride;
+      const result = await work({ ...transaction, token, tokenHash, deviceHash, storedRide });
+      // Last, because a counter stays locked until the commit and many riders share an IP.
+      if (lock.isNewToken) {
+        await enforceQuota(transaction, `${quotaGroup}PerDevice`, deviceHash);
+        await enforceQuota(transaction, `${quotaGroup}PerIp`, ip);
+      }
+      return result;
     });
   };
 }
