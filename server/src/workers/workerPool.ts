@@ -2,6 +2,12 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Piscina } from 'piscina';
 
+/**
+ * Lets the main thread, which handles alarms, run ahead of the workers on a saturated host. Only on
+ * Linux is the nice value per thread; on macOS it would slow the whole process.
+ */
+const NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
+
 export interface WorkerPoolOptions {
   /** Path from `getWorkerPath`. The module's default export handles one task. */
   entry: string;
@@ -51,6 +57,7 @@ export function createWorkerPool<Task, Result>({
     minThreads: 1,
     maxThreads: maxThreadCount,
     idleTimeout: Infinity,
+    niceIncrement: NICE_INCREMENT,
     workerData,
   });
   return {
