@@ -28,9 +28,10 @@ export const scenes: Scene[] = [
   createScene('ride-paused', ({ phone }) => phone.longPress('Pause')),
   createScene('ride-short-press', ({ phone }) => phone.tap('End')),
   createScene('ride-off-route', async ({ phone }) => {
+    await phone.rideOffRoute(10);
     for (let second = 0; second < 120; second++) {
       if ((await phone.getActiveRide())?.guidance?.mode === 'offRoute') return;
-      await phone.rideOffRoute(1);
+      await phone.advance(1);
     }
   }),
   createScene(
@@ -67,7 +68,11 @@ export const scenes: Scene[] = [
     seedData: { contacts: [] },
   }),
   createScene('ride-resume-prompt', ({ phone }) => phone.relaunch()),
-  createScene('countdown', ({ phone }) => phone.stayStationary(620)),
+  createScene('countdown', async ({ phone }) => {
+    await phone.setScreenOn(false);
+    await phone.stayStationary(620);
+    await phone.setScreenOn(true);
+  }),
   createScene('alarm-waiting-for-signal', async ({ phone }) => {
     await phone.setOnline(false);
     await phone.longPress('SOS');

@@ -3,11 +3,14 @@ import type { SceneContext } from './scene';
 /** Starts the first demo loop and follows it for `durationSec`. */
 export async function rideDemoRoute(
   { phone, demoData }: SceneContext,
-  durationSec = 420,
+  durationSec = 240,
 ): Promise<void> {
   const { name, route } = demoData.routes[0];
   await phone.startRide({ type: 'route', route, routeId: null, routeName: name });
+  // The app renders nothing while the screen is off, which makes this much faster.
+  await phone.setScreenOn(false);
   await phone.ride(durationSec);
+  await phone.setScreenOn(true);
 }
 
 export async function raiseAlarm(context: SceneContext): Promise<void> {

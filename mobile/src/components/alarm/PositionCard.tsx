@@ -2,12 +2,14 @@ import { formatCoordinates, formatShortDistance, MINUTE_MS } from '@hoofway/core
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { selectUnits } from '../../store/settingsSlice';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { useRideValue } from '../ride/useRideValue';
 
 export function PositionCard({ locationDescription }: { locationDescription: string | null }) {
+  const isShortWindow = useIsShortWindow();
   const units = useAppSelector(selectUnits);
   const position = useRideValue(
     ({ position: { latestFix, receivedAtMs }, clockMs }) =>
@@ -24,7 +26,7 @@ export function PositionCard({ locationDescription }: { locationDescription: str
       </AppText>
       {position ? (
         <>
-          <AppText variant="figure" selectable>
+          <AppText variant={isShortWindow ? 'compactFigure' : 'figure'} selectable>
             {position.coordinates}
           </AppText>
           <AppText variant="caption" color="textSecondary">

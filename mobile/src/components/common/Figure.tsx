@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from './AppText';
 
 interface FigureProps {
@@ -10,10 +11,11 @@ interface FigureProps {
 }
 
 export function Figure({ label, value, unit }: FigureProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <View accessible role="group" aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}>
       <View style={styles.quantity}>
-        <AppText variant="figure">{value}</AppText>
+        <AppText variant={isShortWindow ? 'compactFigure' : 'figure'}>{value}</AppText>
         {!!unit && (
           <AppText
             variant="captionStrong"

@@ -9,6 +9,7 @@ import {
   touchTargets,
   type ColorName,
 } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useLongPress } from '../../hooks/useLongPress';
 import { AppText } from './AppText';
 import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
@@ -37,6 +38,9 @@ export function LongPressButton({
 }: LongPressButtonProps) {
   const { container, contentColor } = BUTTON_VARIANTS[variant];
   const { progress, pressHandlers } = useLongPress(onLongPress, onShortPress);
+  const isShortWindow = useIsShortWindow();
+  const tileTextVariant = isShortWindow ? 'captionStrong' : 'bodyStrong';
+  const textVariant = Icon ? tileTextVariant : 'subheading';
   const fillColor = variant === 'secondary' ? colors.longPressFill : colors.longPressFillOnLight;
   return (
     <Pressable
@@ -46,7 +50,13 @@ export function LongPressButton({
       accessibilityActions={[{ name: 'longpress', label }]}
       onAccessibilityAction={() => onLongPress()}
       pressRetentionOffset={spacing.page}
-      style={[styles.button, container, Icon && styles.tile, style]}
+      style={[
+        styles.button,
+        container,
+        Icon && styles.tile,
+        Icon && !isShortWindow && styles.tallTile,
+        style,
+      ]}
       {...pressHandlers}
     >
       <Animated.View
@@ -54,7 +64,7 @@ export function LongPressButton({
       />
       {Icon && <Icon size={iconSizes.lg} color={colors[iconColor ?? contentColor]} />}
       <AppText
-        variant={Icon ? 'bodyStrong' : 'subheading'}
+        variant={textVariant}
         color={contentColor}
         align="center"
         selectable={false}
@@ -77,6 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
-  tile: { borderRadius: radii.lg, paddingVertical: spacing.md },
+  tile: { borderRadius: radii.lg },
+  tallTile: { paddingVertical: spacing.md },
   fill: { position: 'absolute', inset: 0, transformOrigin: 'left' },
 });

@@ -27,17 +27,20 @@ function createCasedLine(
   ];
 }
 
-/** The route beneath the track. A finished chunk of the track keeps its `points` identity. */
+/**
+ * The route lies above the track, so that it shows on a way already ridden. A finished chunk of
+ * the track keeps its `points` identity.
+ */
 export function useMapLines(route: readonly LatLon[], track: readonly LatLon[]): MapLine[] {
   const [split, setSplit] = useState(() => ({ track, chunks: splitTrack(track, []) }));
   if (split.track !== track) setSplit({ track, chunks: splitTrack(track, split.chunks) });
 
   return useMemo(
     () => [
-      ...(route.length > 1 ? createCasedLine('route', route, colors.route, ROUTE_WIDTH) : []),
       ...split.chunks.flatMap((chunk, index) =>
         createCasedLine(`track-${index}`, chunk, colors.track, TRACK_WIDTH),
       ),
+      ...(route.length > 1 ? createCasedLine('route', route, colors.route, ROUTE_WIDTH) : []),
     ],
     [route, split.chunks],
   );

@@ -15,6 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, iconSizes, radii, spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getRideView } from '../../lib/ride/rideView';
 import { selectUnits } from '../../store/settingsSlice';
 import { AppText } from '../common/AppText';
@@ -39,6 +40,7 @@ const ICONS: Record<GuidanceSymbol, LucideIcon> = {
 
 export function GuidancePanel() {
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const units = useAppSelector(selectUnits);
   const display = useRideValue((ride) =>
     getGuidanceDisplay(getRideView(ride, ride.clockMs), units),
@@ -46,6 +48,7 @@ export function GuidancePanel() {
   if (!display) return null;
 
   const { symbol, isCaution, headline, unit, text } = display;
+  const distanceVariant = isShortWindow ? 'display' : 'turnDistance';
   const Icon = ICONS[symbol];
   return (
     <View
@@ -55,12 +58,16 @@ export function GuidancePanel() {
       style={[styles.panel, { paddingTop: insets.top + spacing.sm }]}
     >
       <View style={[styles.tile, isCaution && styles.cautionTile]}>
-        <Icon size={iconSizes.hero} strokeWidth={2.5} color={colors.onAccent} />
+        <Icon
+          size={isShortWindow ? iconSizes.xl : iconSizes.hero}
+          strokeWidth={2.5}
+          color={colors.onAccent}
+        />
       </View>
       <View style={styles.text}>
         <View style={styles.headline}>
           <AppText
-            variant={unit ? 'turnDistance' : 'title'}
+            variant={unit ? distanceVariant : 'title'}
             maxFontSizeMultiplier={1}
             style={styles.shrinking}
           >

@@ -1,3 +1,4 @@
+import { getDistanceM } from '@hoofway/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import {
@@ -145,6 +146,13 @@ describe('options', () => {
 test('keeps the screen awake', async () => {
   const app = await renderRide();
   expect(app.device.outputs.isScreenKeptAwake()).toBe(true);
+});
+
+test('draws only the part of the route that lies ahead', async () => {
+  const app = await renderRide({ plan: LEFT_TURN_PLAN });
+  await app.rideTo(0, 110);
+  const [firstPoint] = screen.getByTestId('map-line-route').props.points;
+  expect(getDistanceM(STABLE, firstPoint)).toBeCloseTo(100, 0);
 });
 
 test('draws every recorded point', async () => {

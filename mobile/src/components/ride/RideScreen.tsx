@@ -1,14 +1,17 @@
+import Pointer from 'lucide-react-native/icons/pointer';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTransientFlag } from '../../hooks/useTransientFlag';
 import { selectAlarmContacts } from '../../store/contactsSlice';
 import { selectStable } from '../../store/profileSlice';
 import { EmergencyCallSheet } from '../alarm/EmergencyCallSheet';
 import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
 import { BottomPanel, PANEL_OVERLAP } from '../common/BottomPanel';
 import { LongPressButton } from '../common/LongPressButton';
 import { StableEditor } from '../stable/StableEditor';
@@ -24,64 +27,71 @@ export function RideScreen() {
   const { ride } = useRuntime();
   const hasStable = useAppSelector(selectStable) !== null;
   const hasAlarmContact = useAppSelector(selectAlarmContacts).length > 0;
-  const [overlay, setOverlay] = useState<'options' | 'emergencyCall' | 'stableEditor' | null>(null);
+  const isShortWindow = useIsShortWindow();
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const [dialog, setDialog] = useState<'options' | 'emergencyCall' | 'stableEditor' | null>(null);
   const [isPressHintShown, showPressHint] = useTransientFlag();
   const [isBackHintShown, showBackHint] = useTransientFlag();
-  const closeOverlay = () => setOverlay(null);
-  useBackButton(overlay ? closeOverlay : showBackHint);
+  const closeDialog = () => setDialog(null);
+  useBackButton(dialog ? closeDialog : showBackHint);
 
   function navigateHome() {
-    closeOverlay();
+    closeDialog();
     void ride.navigateHome();
   }
 
-  function getHint(): string {
-    if (isPressHintShown) return 'Keep holding until the button fills';
-    return isBackHintShown ? 'To leave the ride, hold End' : 'Hold a button for 1 second';
-  }
+  if (dialog === 'stableEditor')
+    return <StableEditor onSaved={navigateHome} onBack={closeDialog} />;
 
-  if (overlay === 'stableEditor')
-    return <StableEditor onSaved={navigateHome} onBack={closeOverlay} />;
-
-  const isHintEmphasized = isPressHintShown || isBackHintShown;
+  const hint =
+    (isPressHintShown && 'Keep holding until the button fills') ||
+    (isBackHintShown && 'To leave the ride, hold End');
   return (
     <View style={styles.fill}>
       <GuidancePanel />
       <View style={styles.fill}>
-        <RideMap />
-        <View style={styles.overlay}>
+        <RideMap overlayHeight={overlayHeight} />
+        <View
+          onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+          style={styles.overlay}
+        >
           <View style={styles.statusRow}>
-            <RideStatusPill onPress={() => setOverlay('options')} />
+            <RideStatusPill onPress={() => setDialog('options')} />
             <LongPressButton
               label="SOS"
               variant="alarm"
               onLongPress={() =>
-                hasAlarmContact ? ride.raiseManualAlarm() : setOverlay('emergencyCall')
+                hasAlarmContact ? ride.raiseManualAlarm() : setDialog('emergencyCall')
               }
               onShortPress={showPressHint}
             />
           </View>
-          <RideNotice />
+          {hint ? (
+            <Banner isCompact tone="caution" icon={Pointer} message={hint} />
+          ) : (
+            <RideNotice />
+          )}
         </View>
       </View>
       <BottomPanel>
         <RideFigures />
         <RideControls
-          onNavigateHome={hasStable ? navigateHome : () => setOverlay('stableEditor')}
+          onNavigateHome={hasStable ? navigateHome : () => setDialog('stableEditor')}
           onShortPress={showPressHint}
         />
-        <AppText
-          variant={isHintEmphasized ? 'captionStrong' : 'caption'}
-          color={isHintEmphasized ? 'caution' : 'textSecondary'}
-          align="center"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.2}
-        >
-          {getHint()}
-        </AppText>
+        {!isShortWindow && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            Hold a button for 1 second
+          </AppText>
+        )}
       </BottomPanel>
-      {overlay === 'options' && <RideOptionsSheet onClose={closeOverlay} />}
-      {overlay === 'emergencyCall' && <EmergencyCallSheet onClose={closeOverlay} />}
+      {dialog === 'options' && <RideOptionsSheet onClose={closeDialog} />}
+      {dialog === 'emergencyCall' && <EmergencyCallSheet onClose={closeDialog} />}
     </View>
   );
 }

@@ -49,8 +49,7 @@ export function getGuidanceDisplay(view: RideView, units: Units): GuidanceDispla
     bearing,
   } = view;
 
-  if (view.phase === 'paused')
-    return createCaution('paused', 'Paused', 'No recording and no alarm');
+  if (view.phase === 'paused') return createCaution('paused', 'Paused', 'The alarm is off');
   if (gpsStatus === 'waiting')
     return createCaution('gps', 'Waiting for GPS', 'It is quickest under open sky');
   if (gpsStatus === 'lost') return createCaution('gps', 'No GPS', 'Looking for your position');
