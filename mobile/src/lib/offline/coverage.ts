@@ -1,7 +1,7 @@
 import {
   containsPoint,
   getDistanceM,
-  type Bounds,
+  getInsetM,
   type LatLon,
   type RegionClip,
 } from '@hoofway/core';
@@ -42,22 +42,13 @@ export function getOldestExtractTimestamp(areas: OfflineArea[]): string | null {
   return clips.flatMap(({ extractTimestamp }) => extractTimestamp ?? []).sort()[0] ?? null;
 }
 
-/** Distance from `point` to the nearest edge of `bounds`, or -1 when it is outside. */
-function getEdgeDistanceM(bounds: Bounds, point: LatLon): number {
-  if (!containsPoint(bounds, point)) return -1;
-  return Math.min(
-    ...[bounds.minLat, bounds.maxLat].map((lat) => getDistanceM(point, { ...point, lat })),
-    ...[bounds.minLon, bounds.maxLon].map((lon) => getDistanceM(point, { ...point, lon })),
-  );
-}
-
 /** The clip that contains all of `points` with the most room for detours around them. */
 export function findBestClip(areas: OfflineArea[], points: readonly LatLon[]) {
   return areas
     .flatMap((area) => area.clips.map((clip, clipIndex) => ({ area, clip, clipIndex })))
     .map((candidate) => ({
       ...candidate,
-      marginM: Math.min(...points.map((point) => getEdgeDistanceM(candidate.clip.bounds, point))),
+      marginM: Math.min(...points.map((point) => getInsetM(candidate.clip.bounds, point))),
     }))
     .filter(({ clip, marginM }) => marginM >= 0 && hasReadableGraph(clip))
     .sort((first, second) => second.marginM - first.marginM)

@@ -1,4 +1,4 @@
-import { offsetPoint, type LatLon } from './sphere';
+import { METERS_PER_DEGREE, offsetPoint, RADIANS_PER_DEGREE, type LatLon } from './sphere';
 
 export interface Bounds {
   minLat: number;
@@ -34,6 +34,13 @@ export function containsPoint(bounds: Bounds, { lat, lon }: LatLon): boolean {
   return (
     lat >= bounds.minLat && lat <= bounds.maxLat && lon >= bounds.minLon && lon <= bounds.maxLon
   );
+}
+
+/** Distance from `point` to the nearest side of `bounds`; negative outside. */
+export function getInsetM(bounds: Bounds, { lat, lon }: LatLon): number {
+  const latInset = Math.min(lat - bounds.minLat, bounds.maxLat - lat);
+  const lonInset = Math.min(lon - bounds.minLon, bounds.maxLon - lon);
+  return Math.min(latInset, lonInset * Math.cos(lat * RADIANS_PER_DEGREE)) * METERS_PER_DEGREE;
 }
 
 export function intersectsBounds(first: Bounds, second: Bounds): boolean {

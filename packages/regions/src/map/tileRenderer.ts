@@ -36,8 +36,10 @@ export interface MapSource {
 export interface TileRenderer {
   /** Pixels outside the bounds of every source are transparent. */
   drawTile(tile: TileAddress): Canvas;
-  /** `drawTile` as WebP. */
+  /** `drawTile` as WebP, encoded on libuv's thread pool. */
   renderTile(tile: TileAddress): Promise<Buffer>;
+  /** `drawTile` as WebP, encoded on the calling thread. */
+  renderTileSync(tile: TileAddress): Buffer;
 }
 
 function getGridBox({ x, y }: TileAddress, sizePt: number): Box {
@@ -143,5 +145,9 @@ export function createTileRenderer(sources: readonly MapSource[]): TileRenderer 
     return canvas;
   }
 
-  return { drawTile, renderTile: (tile) => drawTile(tile).encode('webp', WEBP_QUALITY) };
+  return {
+    drawTile,
+    renderTile: (tile) => drawTile(tile).encode('webp', WEBP_QUALITY),
+    renderTileSync: (tile) => drawTile(tile).encodeSync('webp', WEBP_QUALITY),
+  };
 }
