@@ -49,11 +49,10 @@ export function planLoops(
 
   let loops = selectDistinctLoops(findWithin(distanceM));
   // In a sparse network, the loop nearest the target may be longer than the first search reaches.
-  for (let reachM = 2 * distanceM; reachM <= 2 * MAX_LOOP_DISTANCE_M; reachM *= 2) {
-    if (loops.length > 0 && loops[0].lengthM >= MIN_LENGTH_SHARE * distanceM) break;
-    loops = selectDistinctLoops([...loops, ...findWithin(reachM)]);
-    if (loops.length > 0) break;
+  if (loops.length === 0 || loops[0].lengthM < MIN_LENGTH_SHARE * distanceM) {
+    loops = selectDistinctLoops([...loops, ...findWithin(2 * distanceM)]);
   }
+  if (loops.length === 0) loops = selectDistinctLoops(findWithin(MAX_LOOP_DISTANCE_M));
   if (loops.length === 0) {
     throw new PlanningError('no_route', 0, 'The ways open to horses around start form no loop.');
   }

@@ -32,8 +32,6 @@ function describeManeuver({ action, type }: Maneuver): string {
       return `Keep ${type}`;
     case 'continue':
       return 'Go straight ahead';
-    case 'reverse':
-      return 'Turn around';
   }
 }
 

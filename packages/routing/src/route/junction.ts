@@ -6,8 +6,7 @@ type Side = 'left' | 'right';
 
 export type Maneuver =
   | { action: 'turn' | 'turnSharply' | 'bear' | 'keep'; type: Side }
-  | { action: 'continue'; type: 'straight' }
-  | { action: 'reverse'; type: 'uturn' };
+  | { action: 'continue'; type: 'straight' };
 
 const MIN_BEAR_ANGLE_DEG = 20;
 const MIN_TURN_ANGLE_DEG = 45;

@@ -103,7 +103,7 @@ export function getCategory(tags: Tags): WayCategory | null {
   return TRAIL_CATEGORIES.includes(category) && isForRiding ? 'bridleway' : category;
 }
 
-export function isUnpaved(tags: Tags): boolean {
+export function hasUnpavedSurface(tags: Tags): boolean {
   if (tags.surface !== undefined) return hasValue(tags.surface, UNPAVED_SURFACES);
   return hasValue(tags.highway, ['track', 'path', 'bridleway']) && tags.tracktype !== 'grade1';
 }

@@ -1,5 +1,5 @@
 import { getAccess, getAccessCondition, getStrictestAccess, type Access } from './access';
-import { getCategory, isUnpaved, type WayCategory } from './categories';
+import { getCategory, hasUnpavedSurface, type WayCategory } from './categories';
 import { getCostFactor, getCrossingCost } from './cost';
 import { hasValue, isFord, type Tags } from './tags';
 
@@ -29,19 +29,19 @@ export function classifyWay(tags: Tags, country: string): WayClass | null {
   const forward = getAccess(tags, category, country, 'forward');
   const backward = getAccess(tags, category, country, 'backward');
   const openLevels = [forward, backward].filter((level) => level !== 'forbidden');
-  const way = {
-    category,
-    access: getStrictestAccess(openLevels) ?? 'forbidden',
-    isUnpaved: isUnpaved(tags),
-    condition: getAccessCondition(tags),
-  };
+  const access = getStrictestAccess(openLevels) ?? 'forbidden';
+  const condition = getAccessCondition(tags);
+  const isUnpaved = hasUnpavedSurface(tags);
   return {
-    ...way,
+    category,
+    access,
+    condition,
+    isUnpaved,
     isOpenForward: forward !== 'forbidden',
     isOpenBackward: backward !== 'forbidden',
     isFord: isFord(tags),
     isRoundabout: hasValue(tags.junction, ['roundabout', 'circular']),
-    costFactor: getCostFactor(tags, way),
+    costFactor: getCostFactor(tags, { category, access, isUnpaved, condition }),
     crossingCost: getCrossingCost(tags, category),
   };
 }

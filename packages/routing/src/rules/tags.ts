@@ -6,7 +6,8 @@ const MIN_CLEARANCE_M = 2.5;
 
 /** The items of a semicolon list; empty for an absent tag. */
 export function splitValues(value: string | undefined): string[] {
-  return value === undefined ? [] : value.split(';').map((item) => item.trim());
+  if (value === undefined) return [];
+  return value.includes(';') ? value.split(';').map((item) => item.trim()) : [value.trim()];
 }
 
 export function hasValue(value: string | undefined, candidates: readonly string[]): boolean {
