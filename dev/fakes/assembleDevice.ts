@@ -21,6 +21,7 @@ export interface FakeDeviceOptions {
   /** The transport to the server, such as the fake backend's. */
   http?: AxiosAdapter;
   serverUrl?: string;
+  timeZone?: string;
   /** Defaults to everything granted. */
   permissions?: Permissions;
   storedData?: Partial<StoredData>;
@@ -70,7 +71,7 @@ export function assembleDevice(options: FakeDeviceOptions, loadSqlJs: LoadSqlJs)
       config: { serverUrl: options.serverUrl ?? 'https://hoofway.test', appVersion: '0.1.0' },
       filePicker: filePicker.createAdapter(process),
       http: network.createHttpAdapter(process),
-      locale: { getRegionCode: () => 'DE', getTimeZone: () => 'Europe/Berlin' },
+      locale: { getRegionCode: () => 'DE', getTimeZone: () => options.timeZone ?? 'Europe/Berlin' },
       location: location.createAdapter(process),
       motion: motion.createAdapter(process),
       network: network.createAdapter(process),

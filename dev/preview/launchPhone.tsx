@@ -33,6 +33,7 @@ function createBrowserDevice(options: PhoneOptions, { conditions, storedData }: 
       clock: createFakeClock(conditions.timeMs, waitForMessageTask),
       http: axios.getAdapter('xhr'),
       serverUrl,
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       permissions: conditions.permissions,
       storedData,
       bundledRegion: regionArchiveUrl ? createFetchedRegion(regionArchiveUrl) : undefined,

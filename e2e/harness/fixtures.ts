@@ -3,11 +3,13 @@ import { test as baseTest, expect, inject } from 'vitest';
 import { createDemoContact } from '../../dev/demo/demoData';
 import type { SeedData } from '../../dev/demo/seedData';
 import { SAMPLE_LANDMARKS } from '../../dev/sampleRegion/landmarks';
+import type { Assets } from './buildAssets';
 import { startEnvironment, type Environment } from './environment';
 import { openPhone, type PhoneSetup } from './openPhone';
 import type { PhoneDriver } from './phoneDriver';
 
 interface Fixtures {
+  assets: Assets;
   environment: Environment;
   server: Environment['server'];
   /** Gets links and alarms at an address that no other test uses. */
@@ -22,9 +24,10 @@ interface Fixtures {
 
 /* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern. */
 export const test = baseTest.extend<Fixtures>({
+  assets: [({}, use) => use(inject('assets')), { scope: 'worker' }],
   environment: [
-    async ({}, use) => {
-      const environment = await startEnvironment(inject('assets'));
+    async ({ assets }, use) => {
+      const environment = await startEnvironment(assets);
       await use(environment);
       await environment.close();
     },

@@ -8,6 +8,7 @@ import type { Environment } from './environment';
 import { PhoneDriver } from './phoneDriver';
 
 const ACTION_TIMEOUT_MS = 30_000;
+const SAMPLE_TIME_ZONE = 'Europe/Dublin';
 
 export interface PhoneSetup {
   /** Null is a fresh install, on which no permission has been requested. */
@@ -40,6 +41,18 @@ function createPhoneOptions(environment: Environment, setup: PhoneSetup): PhoneO
   };
 }
 
+/** The server's threads compile their sources first, which can outlast the app's request timeout. */
+async function waitForPlanningThreads(serverUrl: string) {
+  await Promise.all([
+    fetch(`${serverUrl}/places?q=`),
+    fetch(`${serverUrl}/routes`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(SAMPLE_LANDMARKS.leftTurn),
+    }),
+  ]);
+}
+
 /** Launches the app in a new browser context, with a clock that moves only on command. */
 export async function openPhone(environment: Environment, setup: PhoneSetup) {
   const options = createPhoneOptions(environment, setup);
@@ -48,7 +61,7 @@ export async function openPhone(environment: Environment, setup: PhoneSetup) {
     viewport: { width: options.model.width, height: options.model.height },
     deviceScaleFactor: setup.deviceScaleFactor,
     locale: 'en-GB',
-    timezoneId: 'Europe/Berlin',
+    timezoneId: SAMPLE_TIME_ZONE,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // tsx wraps named functions in `__name`, also those that `evaluate` sends to the page.
@@ -56,6 +69,6 @@ export async function openPhone(environment: Environment, setup: PhoneSetup) {
   await context.addInitScript(`window.phoneOptions = ${JSON.stringify(options)}`);
 
   const phone = new PhoneDriver(await context.newPage());
-  await phone.launch();
+  await Promise.all([phone.launch(), waitForPlanningThreads(options.serverUrl)]);
   return phone;
 }
