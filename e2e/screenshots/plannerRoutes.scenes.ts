@@ -56,7 +56,10 @@ const routeScenes: Scene[] = [
     name: 'routes-detail-loading',
     async run(context) {
       await context.phone.evaluate(
-        ({ device }) => void device.disk.intercept(() => new Promise(() => {})),
+        ({ device }) =>
+          void device.disk.intercept(({ store }) =>
+            store === 'sqlite' ? new Promise(() => {}) : undefined,
+          ),
       );
       await openRoute(context);
     },

@@ -1,6 +1,6 @@
 import { getTileKey, type LatLon } from '@hoofway/core';
 import { fromByteArray } from 'base64-js';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, radii } from '../../constants/theme';
@@ -52,7 +52,13 @@ function OutlineDrawing({ outline, color }: { outline: LatLon[]; color: string }
 }
 
 /** A small map of a saved route or a finished ride. It reads the outline, never the full line. */
-export function MapThumbnail({ source, id }: { source: 'routes' | 'history'; id: string }) {
+export const MapThumbnail = memo(function MapThumbnail({
+  source,
+  id,
+}: {
+  source: 'routes' | 'history';
+  id: string;
+}) {
   const library = useRuntime()[source];
   const { result } = useAsyncData(useCallback(() => library.loadOutline(id), [library, id]));
   const outline = result.status === 'loaded' ? result.data : [];
@@ -66,7 +72,7 @@ export function MapThumbnail({ source, id }: { source: 'routes' | 'history'; id:
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   thumbnail: {

@@ -8,10 +8,10 @@ import { AppText } from '../common/AppText';
 import { ErrorState } from '../common/ErrorState';
 import { MAP_CREDIT } from './mapCredit';
 
-/** Fills the tallest phone. */
-const INITIAL_ROW_COUNT = 7;
+/** Fills most phones; the list adds the rest in its next batch. */
+const INITIAL_ROW_COUNT = 6;
 /** In screen heights. Each mounted row holds decoded map tiles. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 
 interface ThumbnailListProps<Item> {
   items: readonly Item[];
