@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, iconSizes, spacing, touchTargets, type ColorName } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** Above this text scale the leading icon gives its width to the text. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 export interface RowProps {
   title: string;
@@ -30,12 +33,11 @@ export function Row({
   isDestructive,
   onPress,
 }: RowProps) {
+  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  const iconColor = isDestructive ? colors.destructive : colors.accent;
   const content = (
     <>
-      {leading ??
-        (Icon && (
-          <Icon size={iconSizes.md} color={isDestructive ? colors.destructive : colors.accent} />
-        ))}
+      {hasRoomForIcon && (leading ?? (Icon && <Icon size={iconSizes.md} color={iconColor} />))}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isDestructive ? 'destructive' : 'textPrimary'}>
           {title}
