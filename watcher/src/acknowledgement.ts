@@ -17,15 +17,18 @@ function describeAcknowledgements(names: string[]): string {
 /** Wires the "I'm on my way" button. `onAcknowledged` runs once the server has confirmed. */
 export function createAcknowledgementControl(ridePath: string, onAcknowledged: () => void) {
   const button = getElement<HTMLButtonElement>('acknowledge');
-  let usedKey: string | null = null;
+  /** `triggeredAt` of the open alarm, and of the one that this page has acknowledged. */
+  let openAlarmAt: string | undefined;
+  let acknowledgedAlarmAt: string | undefined;
   let failureMessage = '';
 
   async function sendAcknowledgement(): Promise<void> {
     const acknowledgementKey = getAcknowledgementKey();
+    const alarmAt = openAlarmAt;
     button.disabled = true;
     try {
       await postJson(`${ridePath}/alarm/acknowledgements`, { acknowledgementKey });
-      usedKey = acknowledgementKey;
+      acknowledgedAlarmAt = alarmAt;
       failureMessage = '';
       onAcknowledged();
     } catch (error) {
@@ -40,8 +43,9 @@ export function createAcknowledgementControl(ridePath: string, onAcknowledged: (
   button.addEventListener('click', sendAcknowledgement);
 
   function renderAcknowledgement({ alarm, latestAlarm }: LiveRide): void {
-    const key = getAcknowledgementKey();
-    setVisible('acknowledge', alarm && key !== null && key !== usedKey);
+    openAlarmAt = latestAlarm?.triggeredAt;
+    const hasKey = getAcknowledgementKey() !== null;
+    setVisible('acknowledge', alarm && hasKey && openAlarmAt !== acknowledgedAlarmAt);
     const message = failureMessage || describeAcknowledgements(latestAlarm?.acknowledgedBy ?? []);
     setText('acknowledgement', alarm ? message : '');
   }

@@ -1,10 +1,10 @@
-import { SECOND_MS, type LiveResponse, type LiveRide } from '@hoofway/core';
+import { SECOND_MS, type LiveRide } from '@hoofway/core';
 import { Copy, createIcons, LocateFixed, Navigation, Phone, Shield, Siren } from 'lucide';
 import { createAcknowledgementControl } from './acknowledgement';
 import { getElement, setText, setVisible } from './dom';
 import { createGeometryFeed } from './geometryFeed';
 import { copyCoordinates, renderHelp } from './helpView';
-import { getJson, isUnknownResourceError } from './http';
+import { createLiveFeed } from './liveFeed';
 import { createRideMap } from './rideMap';
 import {
   getRideStatus,
@@ -22,6 +22,7 @@ applyTheme();
 createIcons({ icons: { Copy, LocateFixed, Navigation, Phone, Shield, Siren } });
 
 const ridePath = `/rides/${location.pathname.split('/')[2]}`;
+const liveFeed = createLiveFeed(ridePath);
 const geometryFeed = createGeometryFeed(ridePath);
 const rideMap = createRideMap();
 const acknowledgementControl = createAcknowledgementControl(ridePath, pollRide);
@@ -56,32 +57,31 @@ function renderRide(ride: LiveRide): void {
 
 function renderConnectionLoss(): void {
   latestResponse = null;
-  setVisible('connection', true);
   setText('badge', 'Offline');
   setText('detail', '');
 }
 
 /** Resolves to true while the ride can still change. */
 async function refreshRide(): Promise<boolean> {
-  try {
-    const response = await getJson<LiveResponse>(`${ridePath}/live`);
-    setVisible('connection', false);
-    if (!('riderName' in response)) {
+  const result = await liveFeed.fetchLiveResult();
+  setVisible('connection', result.type === 'unreachable');
+  switch (result.type) {
+    case 'purged':
       renderMissingRide(PURGED_RIDE_STATUS);
       return false;
-    }
-    // The status comes first, so that an alarm never waits for a long track.
-    renderRide(response);
-    await geometryFeed.updateGeometry(response);
-    rideMap.drawRide(response, geometryFeed.geometry);
-    return true;
-  } catch (error) {
-    if (!isUnknownResourceError(error)) {
+    case 'unknownLink':
+      renderMissingRide(UNKNOWN_LINK_STATUS);
+      return false;
+    case 'unreachable':
       renderConnectionLoss();
       return true;
-    }
-    renderMissingRide(UNKNOWN_LINK_STATUS);
-    return false;
+    case 'ride':
+      // The status comes first, so that an alarm never waits for a long track.
+      renderRide(result.ride);
+      // After a failure the status is still current, and the next poll requests the rest.
+      await geometryFeed.updateGeometry(result.ride).catch(() => undefined);
+      rideMap.drawRide(result.ride, geometryFeed.geometry);
+      return true;
   }
 }
 

@@ -40,6 +40,10 @@ test('reports no signal after two minutes without a heartbeat', () => {
   expect(getStatusAfter(121).headline).toBe("No signal from Anna's phone");
 });
 
+test('an ended ride whose last batch is missing is not reported as signal loss', () => {
+  expect(getStatusAfter(3_600, { endedAt: HEARTBEAT_AT }).headline).toBe('Ride ended');
+});
+
 test('an alarm takes precedence over signal loss', () => {
   expect(getStatusAfter(3_600, { alarm: true, latestAlarm: OPEN_ALARM }).tone).toBe('alarm');
 });

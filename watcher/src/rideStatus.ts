@@ -60,13 +60,13 @@ export function getRideStatus(ride: LiveRide, serverTimeMs: number): RideStatus 
   const detail = lastUpdate + describeExpectedReturn(ride.expectedReturnAt, serverTimeMs);
 
   if (ride.alarm) return getAlarmStatus(riderName, latestAlarm, lastUpdate);
-  if (ride.state === 'finished') {
-    const endedAt = formatTimeOfDay(ride.endedAt ?? ride.lastHeartbeatAt);
+  // `state` becomes `finished` only with the last batch, which can follow much later.
+  if (ride.endedAt !== null) {
     return {
       tone: 'neutral',
       badge: 'Ended',
       headline: 'Ride ended',
-      detail: `${riderName}'s ride ended at ${endedAt}.`,
+      detail: `${riderName}'s ride ended at ${formatTimeOfDay(ride.endedAt)}.`,
     };
   }
   if (ageMs > SIGNAL_TIMEOUT_MS) {

@@ -18,7 +18,7 @@ function describeAccuracy({ t, acc, units }: LiveRide): string {
 
 export function renderDetails(ride: LiveRide): void {
   const distance = getDistanceQuantity(ride.distanceM, ride.units);
-  const isFinished = ride.state === 'finished';
+  const isFinished = ride.endedAt !== null;
   setVisible('details', true);
   setText('started', formatTimeOfDay(ride.startedAt));
   setText('distance', distance.value);
