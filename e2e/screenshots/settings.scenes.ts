@@ -4,7 +4,7 @@ function createScrolledScene(name: string, text: string): Scene {
   return {
     name,
     url: '/settings',
-    run: ({ phone }) => phone.getByText(text).evaluate((element) => element.scrollIntoView()),
+    run: ({ phone }) => phone.getByText(text).evaluate((element) => void element.scrollIntoView()),
   };
 }
 

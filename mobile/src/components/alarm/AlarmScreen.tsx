@@ -49,7 +49,11 @@ export function AlarmScreen() {
       <ScrollView bounces={false}>
         <View aria-live="assertive" style={styles.header}>
           {!isShortWindow && <ShieldAlert size={iconSizes.hero} color={colors.textPrimary} />}
-          <AppText role="heading" variant={isShortWindow ? 'title' : 'display'}>
+          <AppText
+            role="heading"
+            variant={isShortWindow ? 'title' : 'display'}
+            maxFontSizeMultiplier={1}
+          >
             {ALARM_HEADLINES[status.stage]}
           </AppText>
           <AppText variant="bodyStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
@@ -63,10 +67,15 @@ export function AlarmScreen() {
       </ScrollView>
       <View style={styles.actions}>
         <ButtonRow>
-          <Button {...emergencyCall} variant="secondary" size="saddle" />
+          <Button
+            {...emergencyCall}
+            icon={isShortWindow ? undefined : emergencyCall.icon}
+            variant="secondary"
+            size="saddle"
+          />
           <Button
             label="Text contacts"
-            icon={MessageSquare}
+            icon={isShortWindow ? undefined : MessageSquare}
             variant="secondary"
             size="saddle"
             onPress={composeAlarmSms}
@@ -85,9 +94,7 @@ export function AlarmScreen() {
           aria-live="polite"
           maxFontSizeMultiplier={1.2}
         >
-          {isPressHintShown
-            ? 'Keep holding until the button fills'
-            : "Hold to cancel. We'll tell them you're OK."}
+          {isPressHintShown ? 'Keep holding until it fills' : "Hold to tell them you're OK"}
         </AppText>
       </View>
     </View>

@@ -30,7 +30,7 @@ export function PositionCard({ locationDescription }: { locationDescription: str
             {position.coordinates}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {locationDescription && `${locationDescription}. `}
+            {locationDescription && `${locationDescription}.\n`}
             Accurate to {position.accuracy}
             {position.ageMin > 0 && `, ${position.ageMin} min ago`}.
           </AppText>

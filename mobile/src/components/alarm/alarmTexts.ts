@@ -10,7 +10,7 @@ export const ALARM_HEADLINES: Record<AlarmStatus['stage'], string> = {
 };
 
 const STAGE_DESCRIPTIONS: Record<AlarmStatus['stage'], string> = {
-  waitingForSignal: 'We try again every 30 seconds. A text or a call may get through sooner.',
+  waitingForSignal: 'We keep trying. A text or a call may get through sooner.',
   notDelivered: 'We keep trying. You can also text or call.',
   sent: 'Nobody has answered yet.',
   noRecipient: 'None of your contacts can be reached. Text them or call for help.',

@@ -68,7 +68,7 @@ export function LongPressButton({
         color={contentColor}
         align="center"
         selectable={false}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isShortWindow ? 1.1 : COMPACT_MAX_FONT_SCALE}
       >
         {label}
       </AppText>
