@@ -37,7 +37,7 @@ async function expectWholeTrack(phone, shareLink) {
 }
 
 async function stopAndSynchronize(phone, server) {
-  await phone.stayStationary(0);
+  await phone.stayStationary(1);
   await synchronize(phone, server);
 }
 

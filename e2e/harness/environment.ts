@@ -10,7 +10,12 @@ export type Environment = Awaited<ReturnType<typeof startEnvironment>>;
 export async function startEnvironment(assets: Assets) {
   const { regionDirectory, watcherDirectory, previewDirectory, regionArchivePath } = assets;
   const browser = await launchBrowser();
-  const server = await startDevServer({ regionDirectory, watcherDirectory });
+  const server = await startDevServer({ regionDirectory, watcherDirectory }).catch(
+    async (error) => {
+      await browser.close();
+      throw error;
+    },
+  );
   server.clock.advance(DEFAULT_START_TIME_MS - server.clock.now());
   const preview = await startStaticServer(previewDirectory);
   const archive = regionArchivePath ? await serveFile(regionArchivePath) : null;

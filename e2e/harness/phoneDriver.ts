@@ -94,7 +94,9 @@ export class PhoneDriver {
 
   /** Advances the clock while the rider keeps doing what they did. */
   advance(durationSec: number) {
-    return this.evaluate(({ simulator }, seconds) => simulator.advance(seconds), durationSec);
+    return this.runWithoutPainting(() =>
+      this.evaluate(({ simulator }, seconds) => simulator.advance(seconds), durationSec),
+    );
   }
 
   /** Follows the guidance at a trot (3.6 m/s), or rides straight on without any. */
@@ -111,7 +113,7 @@ export class PhoneDriver {
   }
 
   async rideToDestination() {
-    await this.move('route', 0);
+    await this.setMovement('route');
     await this.advanceUntilStationary();
   }
 
@@ -183,20 +185,32 @@ export class PhoneDriver {
     return page;
   }
 
-  private move(movement: Movement, durationSec: number) {
-    return this.evaluate(
-      ({ simulator }, command) => {
-        simulator.rider.setMovement(command.movement);
-        return simulator.advance(command.durationSec);
-      },
-      { movement, durationSec },
-    );
+  private setMovement(movement: Movement) {
+    return this.evaluate(({ simulator }, value) => simulator.rider.setMovement(value), movement);
+  }
+
+  private async move(movement: Movement, durationSec: number) {
+    await this.setMovement(movement);
+    await this.advance(durationSec);
   }
 
   private advanceUntilStationary() {
-    return this.evaluate(
-      ({ simulator }, seconds) => simulator.advanceUntilStationary(seconds),
-      MAX_RIDE_DURATION_SEC,
+    return this.runWithoutPainting(() =>
+      this.evaluate(
+        ({ simulator }, seconds) => simulator.advanceUntilStationary(seconds),
+        MAX_RIDE_DURATION_SEC,
+      ),
     );
+  }
+
+  /** React still renders each simulated second; painting them would cost as much again. */
+  private async runWithoutPainting(operation: () => Promise<void>) {
+    const setVisibility = (value: string) =>
+      this.page.evaluate((visibility) => {
+        document.getElementById('root')!.style.contentVisibility = visibility;
+      }, value);
+    await setVisibility('hidden');
+    await operation();
+    await setVisibility('visible');
   }
 }
