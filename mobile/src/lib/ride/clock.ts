@@ -1,10 +1,15 @@
 import type { Step } from './step';
 
 function shiftTimes({ ride, transient }: Step, shiftMs: number): void {
-  const { position, pause, countdown, guidance } = ride;
+  const { position, inactivity, pause, countdown, guidance } = ride;
   ride.timerStartMs += shiftMs;
   if (ride.timerStopMs !== null) ride.timerStopMs += shiftMs;
-  ride.inactivity.windowStartMs += shiftMs;
+  inactivity.windowStartMs += shiftMs;
+  inactivity.samples = inactivity.samples.map((sample) => ({
+    ...sample,
+    atMs: sample.atMs + shiftMs,
+  }));
+  inactivity.intervalFixes = [];
   position.receivedAtMs += shiftMs;
   // Fix times may follow the phone's clock, and the next fixes must not count as late.
   if (position.latestFix) {
@@ -19,11 +24,6 @@ function shiftTimes({ ride, transient }: Step, shiftMs: number): void {
   if (guidance) guidance.nextRequestAtMs += shiftMs;
   if (guidance?.progress) guidance.progress.unmatchedSinceMs = null;
 
-  transient.samples = transient.samples.map((sample) => ({
-    ...sample,
-    atMs: sample.atMs + shiftMs,
-  }));
-  transient.intervalFixes = [];
   transient.motion = null;
   transient.rejectedRun = null;
 }

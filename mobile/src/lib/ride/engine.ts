@@ -120,8 +120,6 @@ export function restoreRide(ride: PersistedRide, route: ActiveRoute | null): Eng
     },
     transient: {
       route: measuredRoute,
-      intervalFixes: [],
-      samples: [],
       motion: null,
       rejectedRun: null,
       toneSecond: null,
@@ -144,7 +142,7 @@ export function startRide(
     routeRequestCount: 0,
     position: { latestFix: null, receivedAtMs: nowMs, headingDeg: null, headingOrigin: null },
     track: { pointCount: 0, distanceM: 0, lastPoint: null, hasGap: false },
-    inactivity: { windowStartMs: nowMs, notificationAtMs: null },
+    inactivity: { windowStartMs: nowMs, notificationAtMs: null, intervalFixes: [], samples: [] },
     pause: null,
     countdown: null,
     alarm: null,

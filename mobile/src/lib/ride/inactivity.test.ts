@@ -182,6 +182,16 @@ describe('a moving rider gets no countdown', () => {
 
     expect(session.getCountdownTimesMs()).toEqual([]);
   });
+
+  it('when each fix starts a new process', () => {
+    const session = createSession();
+    for (let second = 3; second < 11 * 60; second += 3) {
+      session.deliverFixes([createFix([second * 2, 0], second)]);
+      session.restartProcess();
+    }
+
+    expect(session.getCountdownTimesMs()).toEqual([]);
+  });
 });
 
 describe('the motion sensor', () => {

@@ -53,26 +53,26 @@ function hasSpreadSamples(samples: PositionSample[]): boolean {
 }
 
 function dropSamplesWhile(step: Step, hasMoved: (samples: PositionSample[]) => boolean): void {
-  const { transient, ride } = step;
-  while (transient.samples.length > 1 && hasMoved(transient.samples)) {
-    const [oldest, ...rest] = transient.samples;
+  const { inactivity } = step.ride;
+  while (inactivity.samples.length > 1 && hasMoved(inactivity.samples)) {
+    const [oldest, ...rest] = inactivity.samples;
     // The dropped sample is the first of those that show the movement.
     const movedUntilMs = Math.min(
       oldest.atMs + DISTANT_SAMPLE_COUNT * SAMPLE_INTERVAL_MS,
       rest[rest.length - 1].atMs,
     );
-    ride.inactivity.windowStartMs = Math.max(ride.inactivity.windowStartMs, movedUntilMs);
-    transient.samples = rest;
+    inactivity.windowStartMs = Math.max(inactivity.windowStartMs, movedUntilMs);
+    inactivity.samples = rest;
   }
 }
 
 /** Turns the current interval's fixes into a sample if the interval is over at `atMs`. */
 function closeInterval(step: Step, atMs: number): void {
-  const { transient } = step;
-  const { intervalFixes } = transient;
+  const { inactivity } = step.ride;
+  const { intervalFixes } = inactivity;
   if (intervalFixes.length === 0 || atMs - intervalFixes[0].atMs < SAMPLE_INTERVAL_MS) return;
-  transient.samples = [...transient.samples, getMedianSample(intervalFixes)];
-  transient.intervalFixes = [];
+  inactivity.samples = [...inactivity.samples, getMedianSample(intervalFixes)];
+  inactivity.intervalFixes = [];
   dropSamplesWhile(step, hasDistantSamples);
 }
 
@@ -88,10 +88,10 @@ export function updateInactivityDeadline(step: Step): number {
   return getDeadlineMs(step);
 }
 
-export function restartInactivityWindow({ ride, transient, context }: Step): void {
-  ride.inactivity.windowStartMs = context.nowMs;
-  transient.intervalFixes = [];
-  transient.samples = [];
+export function restartInactivityWindow({ ride: { inactivity }, context }: Step): void {
+  inactivity.windowStartMs = context.nowMs;
+  inactivity.intervalFixes = [];
+  inactivity.samples = [];
 }
 
 function getCurrentMotion({ transient: { motion }, context }: Step): TransientState['motion'] {
@@ -128,5 +128,6 @@ function isPhoneMotionless(step: Step): boolean {
 export function addInactivityFix(step: Step, fix: PositionSample): void {
   if (isPhoneMotionless(step)) return;
   closeInterval(step, fix.atMs);
-  step.transient.intervalFixes = [...step.transient.intervalFixes, fix];
+  const { inactivity } = step.ride;
+  inactivity.intervalFixes = [...inactivity.intervalFixes, fix];
 }

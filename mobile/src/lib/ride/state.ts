@@ -27,11 +27,22 @@ export interface TrackState {
   hasGap: boolean;
 }
 
+export interface PositionSample extends LatLon {
+  acc: number;
+  /** On the phone's clock. */
+  atMs: number;
+}
+
+/** The samples are stored, because Android may start a new process for each location callback. */
 export interface InactivityState {
   /** The countdown is due one inactivity threshold after this time. */
   windowStartMs: number;
   /** Trigger time of the scheduled wake-up notification. */
   notificationAtMs: number | null;
+  /** Fixes of the current 5 s interval. */
+  intervalFixes: PositionSample[];
+  /** 5 s medians since the last movement, oldest first. */
+  samples: PositionSample[];
 }
 
 export interface PauseState {
@@ -136,19 +147,9 @@ export interface MeasuredRoute extends ActiveRoute {
   warnings: { text: string; atM: number }[];
 }
 
-export interface PositionSample extends LatLon {
-  acc: number;
-  /** On the phone's clock. */
-  atMs: number;
-}
-
 /** Held in memory only; a restart loses it without moving any deadline. */
 export interface TransientState {
   route: MeasuredRoute | null;
-  /** Fixes of the current 5 s interval. */
-  intervalFixes: PositionSample[];
-  /** 5 s medians since the last movement, oldest first. */
-  samples: PositionSample[];
   motion: { reference: MotionSample; sinceMs: number; receivedAtMs: number } | null;
   /** A run of rejected fixes that agree with each other. */
   rejectedRun: { lastFix: PlausibleFix; sinceMs: number } | null;
