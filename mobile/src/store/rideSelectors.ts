@@ -1,7 +1,8 @@
 import type { Contact, DeliveryStatus } from '@hoofway/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from './createStore';
-import { selectOutbox, selectUpload } from './outboxSlice';
+import { selectRideSummary } from './historySlice';
+import { selectOutbox, selectUpload, type OpenAlarm } from './outboxSlice';
 import type { SyncStatus } from './sessionSlice';
 
 export interface AlarmRecipient {
@@ -52,6 +53,14 @@ export function selectSyncStatus(state: RootState): SyncStatus {
   return state.session.syncStatus;
 }
 
+function getAlarmStage(alarm: OpenAlarm, recipients: AlarmRecipient[]): AlarmStatus['stage'] {
+  const statuses = recipients.map(({ status }) => status);
+  if (statuses.includes('sent') || statuses.includes('acknowledged')) return 'sent';
+  if (alarm.status === 'queued') return 'waitingForSignal';
+  // The server retries no delivery in any other status.
+  return statuses.includes('queued') ? 'notDelivered' : 'noRecipient';
+}
+
 export const selectAlarmStatus = createSelector(
   [
     (state: RootState) => selectOutbox(state).openAlarm,
@@ -73,14 +82,8 @@ export const selectAlarmStatus = createSelector(
           updatedAt: delivery?.updatedAt ?? null,
         };
       });
-    const isDelivered = recipients.some(
-      ({ status }) => status === 'sent' || status === 'acknowledged',
-    );
-    const undeliveredStage = (
-      { queued: 'waitingForSignal', accepted: 'notDelivered', noRecipient: 'noRecipient' } as const
-    )[alarm.status];
     return {
-      stage: isDelivered ? 'sent' : undeliveredStage,
+      stage: getAlarmStage(alarm, recipients),
       recipients,
       locationDescription: alarm.locationDescription,
     };
@@ -92,8 +95,12 @@ export function selectHasUnconfirmedCancel(state: RootState): boolean {
   return selectOutbox(state).cancels.some(({ isAlarmDisclosed }) => isAlarmDisclosed);
 }
 
-/** True while the server does not know that a ride with contacts has ended. */
+/** True while the server does not know that a ride with contacts has ended, or of its cancel. */
 export function selectAreContactsUnnotified(state: RootState, rideId: string): boolean {
   const upload = selectUpload(state, rideId);
-  return Boolean(upload?.summary && upload.details.contacts.length > 0);
+  if (upload?.summary && upload.details.contacts.length > 0) return true;
+  const rideToken = selectRideSummary(state, rideId)?.shareToken;
+  return selectOutbox(state).cancels.some(
+    ({ shareToken, isAlarmDisclosed }) => isAlarmDisclosed && shareToken === rideToken,
+  );
 }

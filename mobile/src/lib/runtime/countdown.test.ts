@@ -1,4 +1,5 @@
 import { MINUTE_MS, offsetPoint, SECOND_MS } from '@hoofway/core';
+import { setIsOnline } from '../../store/deviceSlice';
 import { selectActiveRide, selectHasUnconfirmedCancel } from '../../store/rideSelectors';
 import { updateSettings } from '../../store/settingsSlice';
 import { launchOnboardedPhone, STABLE, type TestPhone } from './testing/testPhone';
@@ -77,6 +78,16 @@ describe('cancel of a countdown', () => {
   it('is shown as unconfirmed if the server knows the countdown', async () => {
     await startCountdown();
     await phone.setOnline(false);
+
+    await phone.runtime.ride.confirmOk();
+
+    expect(phone.select(selectHasUnconfirmedCancel)).toBe(true);
+  });
+
+  it('is shown as unconfirmed if a batch passed while the network state was offline', async () => {
+    phone.runtime.store.dispatch(setIsOnline(false));
+    await startCountdown();
+    phone.backend.setMode('absent');
 
     await phone.runtime.ride.confirmOk();
 

@@ -82,7 +82,9 @@ export function startLifecycle(
     await Promise.all([persistence.loaded, database.checkStatus(), refreshDeviceStatus(services)]);
     await resumeFromStoredState();
     store.dispatch(markStoreLoaded());
-    if (!isDisposed) void syncQueues.sendDueRequests();
+    // In the background the first location callback starts the requests and waits for them:
+    // Android destroys a headless app 2 s after its last callback, which aborts its requests.
+    if (!isDisposed && adapters.appState.isForeground()) void syncQueues.sendDueRequests();
   }
 
   async function repeatFailedReads(): Promise<void> {

@@ -7,7 +7,11 @@ import {
 } from '@hoofway/core';
 import { simulateRide } from '../../../../dev/simulation/simulateFixes';
 import { setIsOnline } from '../../store/deviceSlice';
-import { selectAlarmStatus, selectHasUnconfirmedCancel } from '../../store/rideSelectors';
+import {
+  selectAlarmStatus,
+  selectAreContactsUnnotified,
+  selectHasUnconfirmedCancel,
+} from '../../store/rideSelectors';
 import { updateSettings } from '../../store/settingsSlice';
 import { launchOnboardedPhone, STABLE, TOM, type TestPhone } from '../runtime/testing/testPhone';
 
@@ -25,6 +29,13 @@ const getStage = () => phone.select(selectAlarmStatus)?.stage;
 async function raiseManualAlarm() {
   await phone.runtime.ride.raiseManualAlarm();
   await phone.clock.advance(0);
+}
+
+function dropRequests(pathSuffix: string) {
+  phone.backend.setInterceptor(async ({ path }, forward) => {
+    if (path.endsWith(pathSuffix)) throw new Error('Connection reset');
+    return forward();
+  });
 }
 
 describe('alarm', () => {
@@ -80,6 +91,32 @@ describe('alarm', () => {
     expect(phone.backend.requests[0].path).toMatch(/\/alarm$/);
     expect(batches[0].latestFix!.lat).toBeCloseTo(end.lat, 5);
     expect(batches.map(({ points }) => points.length)).toEqual([100, 200, 400, 800, 300]);
+  });
+
+  it('is reported in a batch as an expired countdown while its own request fails', async () => {
+    const { shareToken } = await phone.startRide();
+    dropRequests('/alarm');
+
+    await raiseManualAlarm();
+
+    const { alarmId } = phone.getRequests('/alarm')[0].body as AlarmRequest;
+    const { countdown } = phone.backend.getRide(shareToken)!.lastBatch!;
+    expect(countdown).toEqual({ alarmId, remainingSec: 0 });
+  });
+
+  it('keeps the location callback of a background launch pending during its request', async () => {
+    await phone.startRide();
+    phone.backend.setMode('slow');
+    await raiseManualAlarm();
+    phone.device.appState.setForeground(false);
+    const onCallbackEnd = jest.fn();
+
+    phone.beginRelaunch();
+    void phone.device.location.emitPosition(STABLE).then(onCallbackEnd);
+    await phone.clock.advance(3 * SECOND_MS);
+
+    expect(phone.getRequests('/alarm')).toHaveLength(2);
+    expect(onCallbackEnd).not.toHaveBeenCalled();
   });
 
   it('does not wait for an upload that hangs', async () => {
@@ -170,6 +207,16 @@ describe('deliveries', () => {
     expect(texts.filter((text) => text === 'Tom is on the way.')).toHaveLength(1);
   });
 
+  it('reports that nobody can be reached when every delivery has failed', async () => {
+    await phone.startRide();
+    await raiseManualAlarm();
+
+    phone.backend.setDeliveryStatus(TOM.id, 'failed');
+    await phone.clock.advance(15 * SECOND_MS);
+
+    expect(getStage()).toBe('noRecipient');
+  });
+
   it('reports that nobody can be reached when every contact has unsubscribed', async () => {
     await phone.startRide();
     phone.backend.unsubscribedAddresses.add(TOM.email);
@@ -205,6 +252,29 @@ describe('cancel', () => {
     await phone.setOnline(true);
 
     expect(phone.getMessageTypes()).toEqual(['link']);
+  });
+
+  it('is retried every 15 s', async () => {
+    await phone.startRide();
+    await raiseManualAlarm();
+    dropRequests('/cancel');
+    await phone.runtime.ride.cancelAlarm();
+
+    await phone.clock.advance(44 * SECOND_MS);
+
+    expect(phone.getRequests('/cancel')).toHaveLength(3);
+  });
+
+  it('leaves the contacts unnotified although the end of the ride is uploaded', async () => {
+    const { rideId } = await phone.startRide();
+    await raiseManualAlarm();
+    dropRequests('/cancel');
+    await phone.runtime.ride.cancelAlarm();
+
+    await phone.runtime.ride.endRide();
+    await phone.clock.advance(SECOND_MS);
+
+    expect(phone.select(selectAreContactsUnnotified, rideId)).toBe(true);
   });
 
   it('stays unconfirmed through End and a kill until the server has it', async () => {

@@ -18,6 +18,8 @@ import { createAlarmRequest } from './requests';
 import { findCurrentUpload, isTokenLost, isTokenRejected, recordResponse } from './responses';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+/** As often as uploads, because a cancel that misses a period of signal causes a false alarm. */
+const CANCEL_RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
 /**
  * Sends the open alarm and the queued cancels. Both are idempotent and the server accepts them in
@@ -66,7 +68,7 @@ export function createAlarmQueue(services: Services) {
   }
 
   async function sendCancelIfDue({ shareToken, alarmId }: QueuedCancel): Promise<void> {
-    if (!schedule.claimRun(`cancel ${alarmId}`, RETRY_INTERVAL_MS)) return;
+    if (!schedule.claimRun(`cancel ${alarmId}`, CANCEL_RETRY_INTERVAL_MS)) return;
     try {
       await ridesApi.postAlarmCancel(shareToken, alarmId);
     } catch (error) {

@@ -11,12 +11,18 @@ import {
 import { selectContacts } from '../../store/contactsSlice';
 import type { RootState } from '../../store/createStore';
 import { selectBattery } from '../../store/deviceSlice';
-import type { OpenAlarm, RideDetails, RideUpload } from '../../store/outboxSlice';
+import {
+  selectOutbox,
+  type OpenAlarm,
+  type RideDetails,
+  type RideUpload,
+} from '../../store/outboxSlice';
 import { selectProfile } from '../../store/profileSlice';
 import { selectActiveRide, selectFollowedRoute } from '../../store/rideSelectors';
 import { selectSettings } from '../../store/settingsSlice';
 import { toTrackPoint } from '../ride/recording';
 import { getCountdownRemainingSec } from '../ride/rideView';
+import type { PersistedRide } from '../ride/state';
 
 const SHARED_ROUTE_TOLERANCE_M = 3;
 const MAX_RETURN_OFFSET_SEC = 48 * 60 * 60;
@@ -76,6 +82,21 @@ export function createRideRequest(
   return request;
 }
 
+/**
+ * A queued alarm is reported as an expired countdown. If a short period of signal lets only the
+ * batch through, the server's watchdog then raises the alarm.
+ */
+function getReportedCountdown(
+  state: RootState,
+  ride: PersistedRide,
+  nowMs: number,
+): PointBatch['countdown'] {
+  const isAlarmQueued = selectOutbox(state).openAlarm?.status === 'queued';
+  const alarmId = isAlarmQueued ? ride.alarm?.alarmId : ride.countdown?.alarmId;
+  if (alarmId === undefined) return undefined;
+  return { alarmId, remainingSec: getCountdownRemainingSec(ride, nowMs) ?? 0 };
+}
+
 /** `points` start at index `upload.lastSyncedIndex + 1`; `hasMore` is true if others follow. */
 export function createPointBatch(
   state: RootState,
@@ -99,12 +120,7 @@ export function createPointBatch(
     distanceM: ride.track.distanceM,
     latestFix: latestFix ? toTrackPoint(latestFix) : undefined,
     batteryPct: selectBattery(state)?.levelPct ?? undefined,
-    countdown: ride.countdown
-      ? {
-          alarmId: ride.countdown.alarmId,
-          remainingSec: getCountdownRemainingSec(ride, nowMs) ?? 0,
-        }
-      : undefined,
+    countdown: getReportedCountdown(state, ride, nowMs),
   };
 }
 

@@ -1,4 +1,4 @@
-import { MAX_BATCH_POINT_COUNT } from '@hoofway/core';
+import { MAX_BATCH_POINT_COUNT, type PointBatch } from '@hoofway/core';
 import { ApiError } from '../../api/apiError';
 import { selectIsOnline } from '../../store/deviceSlice';
 import {
@@ -43,6 +43,10 @@ async function sendRideRequest(services: Services, upload: RideUpload): Promise<
   }
 }
 
+function markCountdownDisclosed({ store }: Services, rideId: string, { countdown }: PointBatch) {
+  if (countdown) store.dispatch(setUploadProgress({ rideId, disclosedAlarmId: countdown.alarmId }));
+}
+
 /** Sends at most `maxPointCount` points, and resolves to true if more should follow at once. */
 async function sendBatch(
   services: Services,
@@ -61,15 +65,15 @@ async function sendBatch(
     () => ({ points: [], hasMore: fromIndex < pointCount }),
   );
   const batch = createPointBatch(state, upload, content, adapters.clock.getTimeMs());
-  if (batch.countdown && selectIsOnline(state)) {
-    store.dispatch(setUploadProgress({ rideId, disclosedAlarmId: batch.countdown.alarmId }));
-  }
+  // The response may be lost, so a batch that is sent while online counts as received.
+  if (selectIsOnline(state)) markCountdownDisclosed(services, rideId, batch);
   // The server must not hold a point that a kill could still take from the phone.
   await persistence.flush();
 
   try {
     const response = await ridesApi.postPoints(shareToken, batch);
     if (!findCurrentUpload(services, upload)) return false;
+    markCountdownDisclosed(services, rideId, batch);
     recordResponse(services, upload, response.deliveries);
     if (batch.state === 'finished') {
       store.dispatch(removeUpload(rideId));
