@@ -11,7 +11,7 @@ export async function acknowledgeAlarm(
 ): Promise<void> {
   const delivery = await database
     .selectFrom('deliveries')
-    .select(['id', 'messageKey as alarmId', 'contactName'])
+    .select(['id', 'addressHash'])
     .where('acknowledgementKey', '=', acknowledgementKey)
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
@@ -19,18 +19,29 @@ export async function acknowledgeAlarm(
     throw new HttpError(404, 'not_found', 'acknowledgementKey belongs to no alarm of this ride.');
   }
 
-  const { numUpdatedRows } = await database
+  // The contact may have opened the page from the mail of an earlier alarm.
+  const openAlarmIds = database
+    .selectFrom('alarms')
+    .select('alarmId')
+    .where('tokenHash', '=', tokenHash)
+    .where('state', '=', 'open');
+  const acknowledged = await database
     .updateTable('deliveries')
     .set({ acknowledgedAt: new Date(clock.now()) })
-    .where('id', '=', delivery.id)
+    .where('tokenHash', '=', tokenHash)
+    .where('addressHash', '=', delivery.addressHash)
+    .where('messageType', '=', 'alarm')
     .where('acknowledgedAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) return;
+    .where((where) => where('id', '=', delivery.id).or('messageKey', 'in', openAlarmIds))
+    .returning(['id', 'messageKey as alarmId', 'contactName'])
+    .execute();
+  const newest = acknowledged.sort((first, second) => Number(first.id) - Number(second.id)).at(-1);
+  if (!newest) return;
 
   const pushToken = (await findRide(database, tokenHash))?.pushToken;
   if (!pushSender || !pushToken) return;
   // Not awaited: the phone also learns of the acknowledgement from its next upload.
-  const { alarmId, contactName } = delivery;
+  const { alarmId, contactName } = newest;
   pushSender
     .send(pushToken, { type: 'acknowledged', alarmId, contactName })
     .catch((err) => log.warn({ err }, 'Push failed'));

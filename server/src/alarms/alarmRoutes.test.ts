@@ -152,6 +152,17 @@ describe('acknowledgement', () => {
     expect(server.push.messages).toEqual([{ token: deviceToken, payload }]);
   });
 
+  it("applies an earlier alarm's key to the open alarm", async () => {
+    const ride = server.createRide();
+    const key = getAcknowledgementKey(await raiseAndReadAlarm(ride));
+    await ride.cancelAlarm();
+    await raiseAndReadAlarm(ride, { alarmId: 'alarm-2' });
+    await ride.acknowledge(key);
+
+    const { latestAlarm } = await ride.getLive();
+    expect(latestAlarm).toMatchObject({ cancelledAt: null, acknowledgedBy: ['Maria'] });
+  });
+
   it("refuses the key of another ride's alarm", async () => {
     const key = getAcknowledgementKey(await raiseAndReadAlarm(server.createRide()));
     const otherRide = server.createRide();

@@ -31,13 +31,15 @@ function getPositionFacts(content: RideContent): Fact[] {
   const { fix, locationDescription, occurredAt, type, units } = content;
   if (!fix) return [{ label: 'Last position', value: 'The phone has not found its position' }];
 
-  const age = formatAge(Date.parse(occurredAt) - Date.parse(fix.t));
+  // An alarm that waited for signal can carry a fix from after it was triggered.
+  const ageMs = Date.parse(occurredAt) - Date.parse(fix.t);
+  const age = `${formatAge(Math.abs(ageMs))} ${ageMs < 0 ? 'after' : 'before'}`;
   const event = type === 'alarm' ? 'the alarm' : 'this notice';
   const accuracy = fix.acc ? `, accurate to about ${formatShortDistance(fix.acc, units)}` : '';
   const coordinates = {
     label: 'Last position',
     value: formatCoordinates(fix),
-    note: `From ${formatTime(fix.t, content)}, ${age} before ${event}${accuracy}`,
+    note: `From ${formatTime(fix.t, content)}, ${age} ${event}${accuracy}`,
   };
   if (!locationDescription) return [coordinates];
   return [coordinates, { label: 'Where that is', value: locationDescription }];

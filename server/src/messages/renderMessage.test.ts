@@ -48,6 +48,11 @@ describe('alarm', () => {
     expect(renderMail({ units: 'mi' }).text).toContain('about 9 yd');
   });
 
+  it('says so when the fix is newer than the alarm', () => {
+    const { text } = renderMail({ occurredAt: '2025-05-01T09:07:30.000Z' });
+    expect(text).toContain('20 min after the alarm');
+  });
+
   it('escapes a location name from the map', () => {
     expect(renderMail({ locationDescription: 'in <i>' }).html).toContain('in &lt;i&gt;');
   });

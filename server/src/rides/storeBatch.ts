@@ -74,7 +74,11 @@ async function applyBatch(
   });
 
   if (batch.countdown) await recordCountdown(context, batch.countdown);
-  else if (storedRide.signalLostAt) await reportSignalRestored(context, storedRide.tokenHash);
+  // A batch can overtake the request that raises its alarm.
+  const isInEmergency = batch.countdown !== undefined || batch.state === 'alarm';
+  if (storedRide.signalLostAt && !isInEmergency) {
+    await reportSignalRestored(context, storedRide.tokenHash);
+  }
   return pointCount;
 }
 

@@ -152,6 +152,12 @@ describe('after a signal loss', () => {
     expect(await server.readMessageTypes(ride.email)).toEqual(['signalLost']);
   });
 
+  it('a batch that overtakes its alarm request sends no all-clear', async () => {
+    const ride = await startRideWithSignalLost();
+    await ride.postBatch({ state: 'alarm' });
+    expect(await server.readMessageTypes(ride.email)).toEqual(['signalLost']);
+  });
+
   it('a batch during an alarm sends no all-clear', async () => {
     const ride = await startRideWithSignalLost();
     await ride.raiseAlarm();
