@@ -1,13 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, iconSizes, spacing, touchTargets, type ColorName } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-
-/** Above this text scale the leading icon gives its width to the text. */
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 export interface RowProps {
   title: string;
@@ -33,7 +31,7 @@ export function Row({
   isDestructive,
   onPress,
 }: RowProps) {
-  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  const hasRoomForIcon = !useHasLargeText();
   const iconColor = isDestructive ? colors.destructive : colors.accent;
   const content = (
     <>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ApiError } from '../../api/apiError';
 import { spacing } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatPhoneNumber } from '../../lib/contacts/phoneNumber';
 import type { StoredContact } from '../../types/models';
@@ -41,11 +42,12 @@ interface ContactCardProps {
 
 export function ContactCard({ contact, onEdit, onDelete }: ContactCardProps) {
   const { api } = useRuntime();
+  const hasLargeText = useHasLargeText();
   const testMessage = useAsyncAction(() => api.sendTestMessage(contact));
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
-        <ContactAvatar name={contact.name} />
+        {!hasLargeText && <ContactAvatar name={contact.name} />}
         <View style={styles.fill}>
           <AppText variant="subheading">{contact.name}</AppText>
           <AppText variant="caption" color={contact.isUnsubscribed ? 'caution' : 'accent'}>

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: touchTargets.regular,
     alignItems: 'center',
     justifyContent: 'center',

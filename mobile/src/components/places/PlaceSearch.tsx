@@ -10,6 +10,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing, touchTargets } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Banner } from '../common/Banner';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
@@ -39,6 +40,7 @@ export function PlaceSearch({ near, autoFocus, onSelect }: PlaceSearchProps) {
   const [text, setText] = useState('');
   const [selectedName, setSelectedName] = useState<string | null>(null);
   const { state, retrySearch } = usePlaceSearch(selectedName === null ? text : '', near);
+  const hasLargeText = useHasLargeText();
   const value = selectedName ?? text;
 
   function changeText(newText: string) {
@@ -57,7 +59,7 @@ export function PlaceSearch({ near, autoFocus, onSelect }: PlaceSearchProps) {
       <TextField
         label="Search for a place or postal code"
         isLabelHidden
-        placeholder="Place or postal code"
+        placeholder={hasLargeText ? 'Search' : 'Place or postal code'}
         icon={Search}
         value={value}
         maxLength={MAX_QUERY_LENGTH}

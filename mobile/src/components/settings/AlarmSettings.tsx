@@ -47,7 +47,7 @@ export function AlarmSettings() {
           onChange={(inactivityMin) => changeSettings({ inactivityMin })}
         />
       </SettingControl>
-      <SettingControl title="Countdown" subtitle="Time to answer">
+      <SettingControl title="Countdown" subtitle="Until alarm">
         <Stepper
           label="countdown"
           value={settings.countdownSec}
