@@ -24,7 +24,6 @@ export function createFakeOutputs(getTimeMs: () => number) {
   const wakeLocks = new Set<object>();
   let isSpeechFailing = false;
   let isTonePlaying = false;
-  let isAudioSessionConfigured = false;
 
   function getEntries<Type extends Output['type']>(type: Type) {
     return log.filter(
@@ -55,9 +54,7 @@ export function createFakeOutputs(getTimeMs: () => number) {
         playButtonFeedback() {},
       },
       audio: {
-        configureSession: process.guardAsync(() => {
-          isAudioSessionConfigured = true;
-        }),
+        configureSession: process.guardAsync(() => {}),
         playCountdownTone(volume) {
           setTonePlaying(true);
           record({ type: 'tone', volume });
@@ -84,7 +81,6 @@ export function createFakeOutputs(getTimeMs: () => number) {
     getSpokenTexts: () => getEntries('speech').map((entry) => entry.text),
     getVibrationCues: () => getEntries('vibration').map((entry) => entry.cue),
     isTonePlaying: () => isTonePlaying,
-    isAudioSessionConfigured: () => isAudioSessionConfigured,
     isScreenKeptAwake: () => wakeLocks.size > 0,
     setSpeechFailing(isFailing: boolean) {
       isSpeechFailing = isFailing;
