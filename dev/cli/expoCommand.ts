@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-// Keeps Expo CLI from contacting its hosted services or rewriting tsconfig.json.
+// Expo CLI needs no account, sends no telemetry and leaves tsconfig.json alone.
 const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
