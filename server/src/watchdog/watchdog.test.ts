@@ -38,6 +38,13 @@ describe('unanswered countdown', () => {
     ]);
   });
 
+  it('raises a queued alarm that only a batch has reported', async () => {
+    const ride = await startRide();
+    await ride.postBatch({ state: 'alarm', countdown: { ...COUNTDOWN, remainingSec: 0 } });
+    await server.advanceTime(2 * MINUTE_MS);
+    expect(await server.readMessageTypes(ride.email)).toEqual(['alarm']);
+  });
+
   it('is not extended by later batches', async () => {
     const ride = await startRideWithCountdown();
     await server.advanceTime(COUNTDOWN_DEADLINE_MS / 2);
