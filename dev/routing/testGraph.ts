@@ -9,7 +9,7 @@ import {
 } from '@hoofway/core';
 import { createGraphBuilder, loadGraph, type Graph, type Tags } from '@hoofway/routing';
 
-export const TEST_ORIGIN: LatLon = { lat: 48.6, lon: 8.87 };
+const TEST_ORIGIN: LatLon = { lat: 48.6, lon: 8.87 };
 const COVERAGE_MARGIN_M = 2_000;
 
 export type TestPosition = readonly [eastM: number, northM: number];

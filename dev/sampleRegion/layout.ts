@@ -30,7 +30,7 @@ function createSegment(fromX: number, fromY: number, toX: number, toY: number): 
 }
 
 export const MOTORWAY = createSegment(3_500, -EXTENT_M - 50, 4_300, EXTENT_M + 50);
-export const VALLEY = createSegment(-EXTENT_M - 50, -1_450, EXTENT_M + 50, -2_650);
+const VALLEY = createSegment(-EXTENT_M - 50, -1_450, EXTENT_M + 50, -2_650);
 export const RAILWAY = offsetSegment(VALLEY, -150);
 /** Strips that are not divided into fields, as offsets to the left of an axis. */
 export const CORRIDORS = [

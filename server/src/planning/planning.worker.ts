@@ -1,8 +1,8 @@
 import type { LoopRequest, PlanningErrorResponse, RouteRequest } from '@hoofway/core';
 import type { Region } from '@hoofway/regions';
-import { PlanningError } from '@hoofway/routing';
+import { getRoutePoints, PlanningError } from '@hoofway/routing';
 import { Piscina } from 'piscina';
-import { createRegionPlanner, getRoutePoints } from './regionPlanner';
+import { createRegionPlanner } from './regionPlanner';
 
 export type PlanningTask =
   { type: 'route'; request: RouteRequest } | { type: 'loops'; request: LoopRequest };

@@ -1,16 +1,13 @@
-import { availableParallelism } from 'node:os';
 import { latSchema, lonSchema, loopRequestSchema, routeRequestSchema } from '@hoofway/core';
 import type { RegionInfo } from '@hoofway/core';
 import type { Region } from '@hoofway/regions';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { createWorkerPool, getWorkerPath } from '../workers/workerPool';
+import { createWorkerPool, getWorkerPath, MAX_THREAD_COUNT } from '../workers/workerPool';
 import type { PlacesResult, PlacesTask } from './places.worker';
 import type { PlanningResult, PlanningTask } from './planning.worker';
 
-/** Each thread holds its own copy of the graphs, and one core is left for alarms. */
-const MAX_PLANNING_THREAD_COUNT = Math.min(4, Math.max(1, availableParallelism() - 1));
 const MAX_QUEUE_LENGTH = 256;
 const MAX_QUERY_LENGTH = 200;
 
@@ -45,7 +42,7 @@ export const planningRoutes: FastifyPluginAsyncZod<{ regions: Region[] }> = asyn
 ) => {
   const planningPool = createWorkerPool<PlanningTask, PlanningResult>({
     entry: getWorkerPath(import.meta.url, 'planning'),
-    maxThreadCount: MAX_PLANNING_THREAD_COUNT,
+    maxThreadCount: MAX_THREAD_COUNT,
     maxQueueLength: MAX_QUEUE_LENGTH,
     workerData: regions,
   });

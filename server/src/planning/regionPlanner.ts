@@ -1,9 +1,16 @@
 import { getDistanceM } from '@hoofway/core';
 import type { LatLon, LoopRequest, PlannedRoute, RouteRequest } from '@hoofway/core';
 import { findRegionsAt, loadRegionGraph, type Region } from '@hoofway/regions';
-import { planLoops, PlanningError, planRoute, type Graph } from '@hoofway/routing';
+import {
+  getPointFieldName,
+  getRoutePoints,
+  planLoops,
+  PlanningError,
+  planRoute,
+  type Graph,
+} from '@hoofway/routing';
 
-/** Snap distances this close count as equal, so the region with more room around the start wins. */
+/** Snap distances this close count as equal, so the order of `findRegionsAt` decides. */
 const SNAP_DISTANCE_TOLERANCE_M = 25;
 
 export interface RegionPlanner {
@@ -13,20 +20,11 @@ export interface RegionPlanner {
   planLoops(request: LoopRequest): PlannedRoute[];
 }
 
-export function getRoutePoints({ start, waypoints = [], end }: RouteRequest): LatLon[] {
-  return [start, ...waypoints, end];
-}
-
-function getFieldName(pointIndex: number, pointCount: number): string {
-  if (pointIndex === 0) return 'start';
-  return pointIndex === pointCount - 1 ? 'end' : `waypoints[${pointIndex - 1}]`;
-}
-
 /** The regions that cover all `points`. Throws a PlanningError for the first point that has none. */
 function findSharedRegions(regions: readonly Region[], points: LatLon[]): Region[] {
   let sharedRegions = findRegionsAt(regions, points[0]);
   for (const [pointIndex, point] of points.entries()) {
-    const fieldName = getFieldName(pointIndex, points.length);
+    const fieldName = getPointFieldName(pointIndex, points.length);
     const pointRegions = findRegionsAt(regions, point);
     if (pointRegions.length === 0) {
       const message = `${fieldName} is outside every region of this server.`;

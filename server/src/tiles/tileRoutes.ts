@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import {
   getTileKey,
   isTileCovered,
@@ -12,13 +11,11 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { areaRoutes } from '../areas/areaRoutes';
 import { HttpError } from '../http/httpError';
-import { createWorkerPool, getWorkerPath } from '../workers/workerPool';
+import { createWorkerPool, getWorkerPath, MAX_THREAD_COUNT } from '../workers/workerPool';
 import { createTileCache } from './tileCache';
 
 const MAX_CACHE_BYTES = 128e6;
 const MAX_QUEUE_LENGTH = 256;
-/** Each thread holds its own copy of the map files, and one core is left for alarms. */
-const MAX_THREAD_COUNT = Math.min(4, Math.max(1, availableParallelism() - 1));
 /** Counted apart from other requests, so that panning a map never uses up the limit of a ride. */
 const MAX_TILE_REQUESTS_PER_MINUTE = 6_000;
 /** Tiles of one batch in the queue at a time, so that a download cannot hold up a map in use. */

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Piscina } from 'piscina';
@@ -7,6 +8,9 @@ import { Piscina } from 'piscina';
  * Linux is the nice value per thread; on macOS it would slow the whole process.
  */
 const NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
+
+/** For a pool under heavy load. Each thread loads its own data, and one core is left for alarms. */
+export const MAX_THREAD_COUNT = Math.min(4, Math.max(1, availableParallelism() - 1));
 
 export interface WorkerPoolOptions {
   /** Path from `getWorkerPath`. The module's default export handles one task. */

@@ -51,3 +51,13 @@ export function intersectsBounds(first: Bounds, second: Bounds): boolean {
     first.maxLon >= second.minLon
   );
 }
+
+/** The box that both contain. If they are disjoint, a minimum of the result exceeds its maximum. */
+export function getBoundsIntersection(first: Bounds, second: Bounds): Bounds {
+  return {
+    minLat: Math.max(first.minLat, second.minLat),
+    minLon: Math.max(first.minLon, second.minLon),
+    maxLat: Math.min(first.maxLat, second.maxLat),
+    maxLon: Math.min(first.maxLon, second.maxLon),
+  };
+}

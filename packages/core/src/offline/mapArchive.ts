@@ -1,14 +1,14 @@
 import { strFromU8, strToU8, unzipSync, zipSync, type Zippable } from 'fflate';
 import { z } from 'zod';
-import { latSchema, lonSchema } from '../schemas/common';
+import { boundsSchema } from '../schemas/common';
 
 const MANIFEST_ENTRY = 'manifest.json';
 const TILE_KEY_PATTERN = /^\d+\/\d+\/\d+$/;
 
 /** The part of one region that an offline area contains. */
-export const regionClipSchema = z.object({
+const regionClipSchema = z.object({
   name: z.string(),
-  bounds: z.object({ minLat: latSchema, minLon: lonSchema, maxLat: latSchema, maxLon: lonSchema }),
+  bounds: boundsSchema,
   extractTimestamp: z.string().nullable(),
   graphFormatVersion: z.number().int(),
 });

@@ -1,4 +1,10 @@
-import { getBounds, padBounds, type Bounds, type LatLon } from '@hoofway/core';
+import {
+  getBounds,
+  getBoundsIntersection,
+  padBounds,
+  type Bounds,
+  type LatLon,
+} from '@hoofway/core';
 
 /** Extracts keep whole ways, so a few, such as motorways, end far beyond the cut. */
 const OUTLIER_FRACTION = 0.002;
@@ -18,11 +24,8 @@ function getTrimmedRange(values: number[]): [number, number] {
 export function getExtractBounds(headerBounds: Bounds | null, highwayEnds: LatLon[]): Bounds {
   if (headerBounds) {
     const dataBounds = padBounds(getBounds(highwayEnds), MAX_EMPTY_MARGIN_M);
-    const minLat = Math.max(headerBounds.minLat, dataBounds.minLat);
-    const minLon = Math.max(headerBounds.minLon, dataBounds.minLon);
-    const maxLat = Math.min(headerBounds.maxLat, dataBounds.maxLat);
-    const maxLon = Math.min(headerBounds.maxLon, dataBounds.maxLon);
-    if (minLat < maxLat && minLon < maxLon) return { minLat, minLon, maxLat, maxLon };
+    const bounds = getBoundsIntersection(headerBounds, dataBounds);
+    if (bounds.minLat < bounds.maxLat && bounds.minLon < bounds.maxLon) return bounds;
   }
   const [minLat, maxLat] = getTrimmedRange(highwayEnds.map(({ lat }) => lat));
   const [minLon, maxLon] = getTrimmedRange(highwayEnds.map(({ lon }) => lon));

@@ -18,7 +18,7 @@ function replaceLetters(text: string, replacements: Record<string, string>): str
 }
 
 /** Lower-case words of `text` without accents or punctuation: "Église-Saint-Loup" has three. */
-export function splitWords(text: string): string[] {
+function splitWords(text: string): string[] {
   return replaceLetters(text.toLowerCase().normalize('NFKD'), ASCII_LETTERS)
     .replace(/[\p{M}'’]/gu, '')
     .split(/[^\p{L}\p{N}]+/u)

@@ -2,7 +2,7 @@ import { getDistanceM, projectToMercator, type LatLon } from '@hoofway/core';
 import Flatbush from 'flatbush';
 
 /** Typical radius of the built-up area for each value of the `place` tag, largest first. */
-export const SETTLEMENT_RADII_M = {
+const SETTLEMENT_RADII_M = {
   city: 3_000,
   town: 1_600,
   village: 900,

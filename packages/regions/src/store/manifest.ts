@@ -1,4 +1,4 @@
-import { latSchema, lonSchema, timestampSchema, type RegionInfo } from '@hoofway/core';
+import { boundsSchema, timestampSchema, type RegionInfo } from '@hoofway/core';
 import { GRAPH_FORMAT_VERSION } from '@hoofway/routing';
 import { z } from 'zod';
 import { MAP_FORMAT_VERSION } from '../map/mapData';
@@ -26,7 +26,7 @@ const manifestSchema = z.object({
   /** Hash of the content, and the name of the subdirectory that holds the files. */
   revision: z.string().regex(REVISION_PATTERN),
   country: z.string().regex(COUNTRY_PATTERN),
-  bounds: z.object({ minLat: latSchema, minLon: lonSchema, maxLat: latSchema, maxLon: lonSchema }),
+  bounds: boundsSchema,
   extractTimestamp: timestampSchema.nullable(),
   files: z.record(z.enum(REGION_FILE_TYPES), z.object({ sizeBytes: z.int(), crc32: z.int() })),
 });

@@ -1,4 +1,4 @@
-import { getBounds, intersectsBounds, type Bounds } from '@hoofway/core';
+import { getBounds, getBoundsIntersection, intersectsBounds, type Bounds } from '@hoofway/core';
 import { assembleGraph } from './assembleGraph';
 import {
   getEdgeCount,
@@ -36,11 +36,6 @@ export function clipGraph(graph: Graph, bounds: Bounds): Uint8Array {
     );
   }
 
-  const topology = writer.finish({
-    minLat: Math.max(bounds.minLat, graph.bounds.minLat),
-    minLon: Math.max(bounds.minLon, graph.bounds.minLon),
-    maxLat: Math.min(bounds.maxLat, graph.bounds.maxLat),
-    maxLon: Math.min(bounds.maxLon, graph.bounds.maxLon),
-  });
+  const topology = writer.finish(getBoundsIntersection(bounds, graph.bounds));
   return serializeGraph(assembleGraph(topology));
 }

@@ -1,6 +1,7 @@
 import { containsPoint, padBounds, type LatLon } from '@hoofway/core';
 import { getEdgeZone, getNodeClass, isPrivateEdge, PUBLIC_ZONE, type Graph } from '../graph/graph';
 import { PlanningError } from '../planningError';
+import { getPointFieldName } from '../routePoints';
 import {
   getEdgePosition,
   projectOntoEdge,
@@ -8,12 +9,12 @@ import {
   type EdgeProjection,
 } from './edgePosition';
 
-export const MAX_SNAP_DISTANCE_M = 500;
+const MAX_SNAP_DISTANCE_M = 500;
 /** How much farther than its nearest way a point may move to reach a connected way. */
 const MAX_EXTRA_SNAP_DISTANCE_M = 250;
 /** Most points lie on a way, so the search starts small. */
 const SEARCH_RADII_M = [10, 80, MAX_SNAP_DISTANCE_M];
-/** Keeps a point at the mouth of a private drive on the public way. */
+/** Keeps a point at the junction with a private drive on the public way. */
 const PRIVATE_EDGE_PENALTY_M = 3;
 
 interface SnapRequest {
@@ -101,12 +102,9 @@ function selectSharedComponent(requests: SnapRequest[], candidates: Candidates[]
 }
 
 function createSnapRequest(point: LatLon, pointIndex: number, pointCount: number): SnapRequest {
-  if (pointIndex > 0 && pointIndex < pointCount - 1) {
-    const fieldName = `waypoints[${pointIndex - 1}]`;
-    return { point, pointIndex, fieldName, isPrivateAllowed: false };
-  }
-  const fieldName = pointIndex === 0 ? 'start' : 'end';
-  return { point, pointIndex, fieldName, isPrivateAllowed: true };
+  const fieldName = getPointFieldName(pointIndex, pointCount);
+  const isWaypoint = pointIndex > 0 && pointIndex < pointCount - 1;
+  return { point, pointIndex, fieldName, isPrivateAllowed: !isWaypoint };
 }
 
 /**
