@@ -16,7 +16,7 @@ const DEFAULT_CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/sample-regi
 /** Everything that decides the content or the format of the sample region. */
 const SOURCE_DIRECTORIES = [
   'dev/sampleRegion',
-  'packages/core/src/geometry',
+  'packages/core/src',
   'packages/regions/src',
   'packages/routing/src',
 ];
