@@ -56,10 +56,10 @@ function addHouses(builder: DocumentBuilder, { polygon }: Parcel, getRandom: () 
     for (let plot = 0; plot < plotCount; plot++) {
       const setbackM = HOUSE_SETBACK_M + 4 * getRandom();
       const center = getPointAlong(frontage, (plot + 0.5) / plotCount, setbackM);
-      const hasRoom =
+      const hasClearance =
         edges.every((edge) => locatePoint(edge, center).leftM >= HOUSE_SETBACK_M) &&
         centers.every((other) => getLength([other, center]) >= MIN_HOUSE_SPACING_M);
-      if (!hasRoom || getRandom() < EMPTY_PLOT_PROBABILITY) continue;
+      if (!hasClearance || getRandom() < EMPTY_PLOT_PROBABILITY) continue;
       centers.push(center);
       addBuilding(
         builder,
@@ -92,10 +92,10 @@ function addFarms(builder: DocumentBuilder, ways: Line[], getRandom: () => numbe
     if (ways[index].tags.highway !== 'track' || getLength(track) < MIN_FARM_TRACK_LENGTH_M)
       continue;
     const center = getPointAlong(track, 0.3, -30);
-    const hasRoom = segments.every(
+    const hasClearance = segments.every(
       (other) => other === track || getDistanceToSegment(other, center) > 70,
     );
-    if (!hasRoom || isForest(center) || getRandom() > FARM_PROBABILITY) continue;
+    if (!hasClearance || isForest(center) || getRandom() > FARM_PROBABILITY) continue;
     addFarmBuildings(builder, track, center);
     const name = names.shift();
     if (name) builder.addNode(getPosition(center), { place: 'farm', name: `${name} Farm` });

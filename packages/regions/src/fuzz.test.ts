@@ -90,7 +90,7 @@ function fuzzExtract(extracts: fc.Arbitrary<Uint8Array>) {
   return fuzzFile(filePath, extracts, () => buildRegionContent(options));
 }
 
-test('the importer survives a corrupt extract file', async () => {
+test('the importer does not crash on a corrupt extract file', async () => {
   await fuzzExtract(createCorruptions(encodeOsmPbf(DOCUMENT)));
 });
 
@@ -100,7 +100,7 @@ test.each([
   ['node', 1],
   ['way', 2],
   ['relation', 3],
-])('the importer survives a corrupt %s block', async (_, blockIndex) => {
+])('the importer does not crash on a corrupt %s block', async (_, blockIndex) => {
   const blocks = encodeBlocks(DOCUMENT);
   const encodeWithBlock = (corruptContent: Uint8Array) =>
     Buffer.concat(
@@ -112,7 +112,7 @@ test.each([
 });
 
 test.each(['../manifest.json', 'graph.bin', 'map.bin', 'places.json', 'settlements.json'])(
-  'the region loader survives a corrupt %s',
+  'the region loader does not crash on a corrupt %s',
   async (fileName) => {
     const regionDirectory = createTestDirectory();
     const { directory } = await importDocument(DOCUMENT, { regionDirectory });
@@ -127,7 +127,7 @@ test.each(['../manifest.json', 'graph.bin', 'map.bin', 'places.json', 'settlemen
   },
 );
 
-test('the postal code reader survives a corrupt file', async () => {
+test('the postal code reader does not crash on a corrupt file', async () => {
   const filePath = writeTestFile('zipcode,place,lat,lon\n71083,"Herrenberg, Kayh",48.59,8.87\n');
   await fuzzFile(filePath, createCorruptions(readFileSync(filePath)), () =>
     readPostalCodeFile(filePath),

@@ -44,15 +44,15 @@ export function planLoops(
   }
   const position = snapLoopStart(graph, start);
   const random = createSeededRandom(seed);
-  const findWithin = (reachM: number) =>
+  const findLoopsWithin = (reachM: number) =>
     findLoops(graph, position, { targetM: distanceM, reachM, random });
 
-  let loops = selectDistinctLoops(findWithin(distanceM));
+  let loops = selectDistinctLoops(findLoopsWithin(distanceM));
   // In a sparse network, the loop nearest the target may be longer than the first search reaches.
   if (loops.length === 0 || loops[0].lengthM < MIN_LENGTH_SHARE * distanceM) {
-    loops = selectDistinctLoops([...loops, ...findWithin(2 * distanceM)]);
+    loops = selectDistinctLoops([...loops, ...findLoopsWithin(2 * distanceM)]);
   }
-  if (loops.length === 0) loops = selectDistinctLoops(findWithin(MAX_LOOP_DISTANCE_M));
+  if (loops.length === 0) loops = selectDistinctLoops(findLoopsWithin(MAX_LOOP_DISTANCE_M));
   if (loops.length === 0) {
     throw new PlanningError('no_route', 0, 'The ways open to horses around start form no loop.');
   }

@@ -70,12 +70,12 @@ export function classifyMapArea(tags: Tags): AreaType | null {
   );
 }
 
-/** Access comes from the router's rules, so the map never shows a way as open that it avoids. */
+/** Access comes from the router's rules, so the map never shows a forbidden way as open. */
 function classifyHighway(tags: Tags, country: string): LineType | null {
   const way = classifyWay(tags, country);
-  const isClutter =
+  const isOmitted =
     tags.area === 'yes' || tags.footway === 'sidewalk' || tags.service === 'parking_aisle';
-  if (!way || isClutter) return null;
+  if (!way || isOmitted) return null;
   const { category, access, isUnpaved } = way;
   const isClosed = access === 'forbidden' || access === 'private';
   switch (category) {

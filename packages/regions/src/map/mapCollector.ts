@@ -63,9 +63,9 @@ export function createMapCollector(country: string): MapCollector {
   function addObstaclesOn(line: number[]): void {
     for (let index = 0; index < line.length; index += 2) {
       const obstacles = obstaclesByX.get(line[index]);
-      const position = obstacles?.findIndex(({ y }) => y === line[index + 1]) ?? -1;
-      if (!obstacles || position === -1) continue;
-      const [{ type }] = obstacles.splice(position, 1);
+      const obstacleIndex = obstacles?.findIndex(({ y }) => y === line[index + 1]) ?? -1;
+      if (!obstacles || obstacleIndex === -1) continue;
+      const [{ type }] = obstacles.splice(obstacleIndex, 1);
       addPoint(type, {}, line.slice(index, index + 2));
     }
   }

@@ -123,12 +123,13 @@ function createStreetRecords(segments: CollectedPlaces['streetSegments'], locato
       label,
       importance: STREET_IMPORTANCE,
     });
-    const namesakes = recordsByName.get(record.name) ?? [];
+    const sameNameRecords = recordsByName.get(record.name) ?? [];
     const isSameStreet = (other: PlaceRecord) =>
       other.locality === record.locality &&
       (other.description === record.description ||
         getDistanceM(other, record) < SAME_STREET_DISTANCE_M);
-    if (!namesakes.some(isSameStreet)) recordsByName.set(record.name, [...namesakes, record]);
+    if (!sameNameRecords.some(isSameStreet))
+      recordsByName.set(record.name, [...sameNameRecords, record]);
   }
   return [...recordsByName.values()].flat();
 }

@@ -7,7 +7,7 @@ import type { Settlement } from './settlements';
 export interface PlaceRecord extends Place {
   /** The names by which it is found. */
   searchNames: string[];
-  /** Its settlement and the nearest town, which a query may add to pick one of several namesakes. */
+  /** Its settlement and the nearest town, which a query may add to disambiguate the name. */
   locality: string;
   town: string;
   /** Ranks equally good matches, from 0 to 1, which is a city. */

@@ -74,7 +74,7 @@ describe('the first result', () => {
     ['a postal code with its town', '71083 Herrenberg', '71083 Herrenberg'],
     ['a town with a wrong postal code', '99999 Herrenberg', 'Herrenberg'],
     ['an added country', 'Mötzingen, Germany', 'Mötzingen'],
-  ])('forgives %s', (_, query, expectedName) => {
+  ])('tolerates %s', (_, query, expectedName) => {
     expect(searchPlaces(query)[0].name).toBe(expectedName);
   });
 
@@ -89,7 +89,7 @@ describe('the first result', () => {
   test.each([
     [2_000, 'Street in Herrenberg'],
     [8_000, 'Street in Mötzingen'],
-  ])('among namesakes is the one nearest to %d m east', (eastM, description) => {
+  ])('among equal names is the one nearest to %d m east', (eastM, description) => {
     expect(searchPlaces('Hauptstraße', getPoint(eastM, 2_000))[0].description).toBe(description);
   });
 
@@ -121,8 +121,8 @@ describe('the results', () => {
   });
 
   test('are at most ten', () => {
-    const namesakes = Array.from({ length: 30 }, (_, lat) => ({ ...records[0], lat }));
-    expect(createPlaceSearch(namesakes)('Herrenberg')).toHaveLength(10);
+    const sameNameRecords = Array.from({ length: 30 }, (_, lat) => ({ ...records[0], lat }));
+    expect(createPlaceSearch(sameNameRecords)('Herrenberg')).toHaveLength(10);
   });
 
   test.each([

@@ -4,8 +4,8 @@ import { getInsetM, type LatLon, type RegionInfo } from '@hoofway/core';
 export const ROUTING_MARGIN_M = 1_000;
 
 /**
- * The regions whose bounds, extended by ROUTING_MARGIN_M, contain `point`. The one with the most room
- * around the point comes first.
+ * The regions whose bounds, extended by ROUTING_MARGIN_M, contain `point`. The one whose edge is
+ * farthest from the point comes first.
  */
 export function findRegionsAt<Candidate extends Pick<RegionInfo, 'bounds'>>(
   regions: readonly Candidate[],

@@ -107,7 +107,7 @@ describe('findRegionsAt', () => {
   const west = { bounds: BOUNDS };
   const east = { bounds: { ...BOUNDS, minLon: 9.8, maxLon: 11 } };
 
-  test('puts the region with the most room around the point first', () => {
+  test('puts the region whose edge is farthest from the point first', () => {
     expect(findRegionsAt([west, east], { lat: 48.5, lon: 9.95 })).toEqual([east, west]);
   });
 

@@ -34,19 +34,19 @@ function findStretchHazards(graph: Graph, steps: readonly RouteStep[]): Hazard[]
 
   function addStep(stepIndex: number, type: HazardType, detail = ''): void {
     const { atIndex, lengthM } = steps[stepIndex];
-    const open = stretches.find(
+    const openStretch = stretches.find(
       (stretch) =>
         stretch.lastStepIndex === stepIndex - 1 &&
         stretch.type === type &&
         (type === 'mainRoad' || stretch.detail === detail),
     );
-    if (!open) {
+    if (!openStretch) {
       stretches.push({ type, atIndex, lengthM, detail, lastStepIndex: stepIndex });
       return;
     }
-    open.lastStepIndex = stepIndex;
-    open.lengthM += lengthM;
-    open.detail ||= detail;
+    openStretch.lastStepIndex = stepIndex;
+    openStretch.lengthM += lengthM;
+    openStretch.detail ||= detail;
   }
 
   steps.forEach(({ arc, way }, stepIndex) => {

@@ -10,7 +10,7 @@ import {
 } from './junction';
 import type { RouteGeometry, RouteStep } from './routeGeometry';
 
-/** Junctions this close together look like one from the saddle, and get one instruction. */
+/** Junctions within this distance of the first share one instruction. */
 const JUNCTION_SPAN_M = 12;
 const EXIT_ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh'];
 

@@ -29,12 +29,12 @@ function appendStepPoints(graph: Graph, path: Path, index: number, points: LatLo
   const firstOffset = graph.edgePointOffsets[arc >> 1];
   const segmentCount = graph.edgePointOffsets[(arc >> 1) + 1] - firstOffset - 1;
   // Converts a point index between the way's direction and the arc's, in either sense.
-  const orient = (pointIndex: number) => (isBackward ? segmentCount - pointIndex : pointIndex);
+  const orientIndex = (pointIndex: number) => (isBackward ? segmentCount - pointIndex : pointIndex);
 
-  const startIndex = index === 0 ? orient(path.from.pointIndex) : 0;
-  const endIndex = isLastArc ? orient(path.to.pointIndex) : segmentCount;
+  const startIndex = index === 0 ? orientIndex(path.from.pointIndex) : 0;
+  const endIndex = isLastArc ? orientIndex(path.to.pointIndex) : segmentCount;
   for (let pointIndex = Math.floor(startIndex) + 1; pointIndex <= endIndex; pointIndex++) {
-    points.push(getPoint(graph, firstOffset + orient(pointIndex)));
+    points.push(getPoint(graph, firstOffset + orientIndex(pointIndex)));
   }
   if (!Number.isInteger(endIndex)) points.push(path.to.point);
 }

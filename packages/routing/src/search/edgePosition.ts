@@ -6,7 +6,7 @@ import {
 } from '@hoofway/core';
 import { getEdgePoints, type Graph } from '../graph/graph';
 
-/** A projection this close to a mapped point moves onto it, which avoids a sliver of a segment. */
+/** A projection this close to a mapped point moves onto it, which avoids a near-zero segment. */
 const POINT_TOLERANCE_M = 1;
 
 export interface EdgePosition {
