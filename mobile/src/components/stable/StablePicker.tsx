@@ -21,30 +21,37 @@ interface StablePickerProps {
   onChange: (stable: LatLon) => void;
 }
 
+function createFollowFocus(point: LatLon | null): MapFocus | null {
+  return point && { type: 'follow', point, zoom: MAP_ZOOMS.surroundings };
+}
+
 /** Chooses the stable by search, by a tap on the map or from the phone's position. */
 export function StablePicker({ value, onChange }: StablePickerProps) {
   const runtime = useRuntime();
   const position = useCurrentPosition();
   const locationIssue = getBlockingIssue(useAppSelector(selectPermissions));
   const [isLocating, setIsLocating] = useState(false);
-  // A tap moves only the pin; a search result or the phone's position moves the camera too.
-  const [cameraTarget, setCameraTarget] = useState(value);
+  // A tap moves only the pin. A search result or the phone's position moves the camera too, with
+  // `fit`, because `follow` does not move a camera that was dragged.
+  const [fixedFocus, setFixedFocus] = useState(createFollowFocus(value));
+  const focus = value ? fixedFocus : createFollowFocus(position);
 
   useEffect(() => {
     if (!isLocating || !position || locationIssue) return;
     setIsLocating(false);
-    setCameraTarget(position);
+    setFixedFocus({ type: 'fit', points: [position] });
     onChange({ lat: position.lat, lon: position.lon });
   }, [isLocating, position, locationIssue, onChange]);
 
   function movePin({ lat, lon }: LatLon) {
     setIsLocating(false);
+    setFixedFocus(focus);
     onChange({ lat, lon });
   }
 
   function selectPlace(place: LatLon) {
-    setCameraTarget(place);
     movePin(place);
+    setFixedFocus({ type: 'fit', points: [place] });
   }
 
   async function locateRider() {
@@ -52,12 +59,6 @@ export function StablePicker({ value, onChange }: StablePickerProps) {
     setIsLocating(true);
   }
 
-  const center = cameraTarget ?? (value ? null : position);
-  const focus: MapFocus | null = center && {
-    type: 'follow',
-    point: center,
-    zoom: MAP_ZOOMS.surroundings,
-  };
   return (
     <View style={styles.picker}>
       <PlaceSearch near={value ?? position} onSelect={selectPlace} />
