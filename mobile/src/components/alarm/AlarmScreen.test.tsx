@@ -45,6 +45,16 @@ test('prefills a text to the contacts with the position', async () => {
   ]);
 });
 
+test.each([
+  ['Call 112', 'linking', 'openUrl', /Dial 112 in your phone app/],
+  ['Text contacts', 'sharing', 'composeSms', /Use your messages app/],
+])('says what to do when "%s" fails', async (label, adapterName, methodName, expected) => {
+  const app = await renderAlarm();
+  jest.spyOn(app.device.adapters[adapterName], methodName).mockRejectedValue(new Error('No app'));
+  await pressButton(app, label);
+  expect(screen.getByRole('alert')).toHaveTextContent(expected);
+});
+
 test('Cancel alarm returns to the Ride screen', async () => {
   const app = await renderAlarm();
   await longPressButton(app, 'Cancel alarm');

@@ -1,48 +1,31 @@
-import MessageSquare from 'lucide-react-native/icons/message-square';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, COMPACT_MAX_FONT_SCALE, iconSizes, radii, spacing } from '../../constants/theme';
-import { useAdapters } from '../../hooks/useAdapters';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTransientFlag } from '../../hooks/useTransientFlag';
-import { selectProfile } from '../../store/profileSlice';
-import { selectActiveRide, selectAlarmStatus, selectShareLink } from '../../store/rideSelectors';
+import { selectAlarmStatus } from '../../store/rideSelectors';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
 import { LongPressButton } from '../common/LongPressButton';
-import { ALARM_HEADLINES, createAlarmSms, describeAlarmStatus } from './alarmTexts';
+import { AlarmHelpButtons } from './AlarmHelpButtons';
+import { ALARM_HEADLINES, describeAlarmStatus } from './alarmTexts';
 import { PositionCard } from './PositionCard';
 import { RecipientList } from './RecipientList';
-import { useEmergencyCall } from './useEmergencyCall';
 
 export function AlarmScreen() {
-  const { ride, store } = useRuntime();
-  const { sharing } = useAdapters();
+  const { ride } = useRuntime();
   const insets = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
   const status = useAppSelector(selectAlarmStatus);
-  const emergencyCall = useEmergencyCall();
   const [isPressHintShown, showPressHint] = useTransientFlag();
   // Only "Cancel alarm" may leave this screen.
   useBackButton(() => undefined);
   if (!status) return null;
 
   const phoneNumbers = status.recipients.map(({ contact }) => contact.phoneE164);
-
-  function composeAlarmSms() {
-    const state = store.getState();
-    const position = selectActiveRide(state)?.position.latestFix ?? null;
-    return sharing.composeSms(
-      phoneNumbers,
-      createAlarmSms(selectProfile(state).name, position, selectShareLink(state)),
-    );
-  }
-
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <View style={{ height: insets.top, backgroundColor: colors.alarm }} />
@@ -66,21 +49,7 @@ export function AlarmScreen() {
         </View>
       </ScrollView>
       <View style={styles.actions}>
-        <ButtonRow>
-          <Button
-            {...emergencyCall}
-            icon={isShortWindow ? undefined : emergencyCall.icon}
-            variant="secondary"
-            size="saddle"
-          />
-          <Button
-            label="Text contacts"
-            icon={isShortWindow ? undefined : MessageSquare}
-            variant="secondary"
-            size="saddle"
-            onPress={composeAlarmSms}
-          />
-        </ButtonRow>
+        <AlarmHelpButtons phoneNumbers={phoneNumbers} />
         <LongPressButton
           label="Cancel alarm"
           variant="primary"

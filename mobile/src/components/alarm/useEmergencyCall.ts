@@ -1,14 +1,17 @@
 import { getEmergencyNumber } from '@hoofway/core';
-import Phone from 'lucide-react-native/icons/phone';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 
-/** Button props that dial the local emergency number. */
+/** Dials the local emergency number. `failureMessage` is set when the dialler did not open. */
 export function useEmergencyCall() {
   const { linking, locale } = useAdapters();
   const emergencyNumber = getEmergencyNumber(locale.getRegionCode());
+  const call = useAsyncAction(() => linking.openUrl(`tel:${emergencyNumber}`));
   return {
     label: `Call ${emergencyNumber}`,
-    icon: Phone,
-    onPress: () => linking.openUrl(`tel:${emergencyNumber}`),
+    startCall: call.run,
+    failureMessage: call.hasFailed
+      ? `The call didn't start. Dial ${emergencyNumber} in your phone app.`
+      : null,
   };
 }
