@@ -1,5 +1,7 @@
 import { MINUTE_MS } from '@hoofway/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { markAddressUnsubscribed } from '../../store/contactsSlice';
+import { TOM } from '../../testing/renderApp';
 import { renderRide } from '../../testing/renderRide';
 import { getHeading, longPressButton, pressButton } from '../../testing/userActions';
 
@@ -13,6 +15,17 @@ test('counts the seconds down', async () => {
   const app = await renderCountdown();
   await app.advanceClock(18_000);
   expect(screen.getByRole('timer', { name: '42 seconds' })).toBeOnTheScreen();
+});
+
+test('names who gets the alarm', async () => {
+  await renderCountdown();
+  expect(screen.getByText(/your position goes to Tom\./)).toBeOnTheScreen();
+});
+
+test('says when the last alarm contact has unsubscribed', async () => {
+  const app = await renderCountdown();
+  act(() => void app.runtime.store.dispatch(markAddressUnsubscribed(TOM.email)));
+  expect(screen.getByText(/No contact gets your alarm/)).toBeOnTheScreen();
 });
 
 test('replaces an open sheet', async () => {

@@ -26,7 +26,11 @@ export function CountdownScreen() {
   const { ride } = useRuntime();
   const insets = useSafeAreaInsets();
   const { inactivityMin } = useAppSelector(selectSettings);
-  const recipients = summarizeContacts(useAppSelector(selectAlarmContacts));
+  const alarmContacts = useAppSelector(selectAlarmContacts);
+  const outcome =
+    alarmContacts.length > 0
+      ? `Then an alarm with your position goes to ${summarizeContacts(alarmContacts)}.`
+      : 'No contact gets your alarm. If you need help, call for it.';
   const [isPressHintShown, showPressHint] = useTransientFlag();
   // Only "I'm OK" may leave this screen.
   useBackButton(() => undefined);
@@ -55,7 +59,7 @@ export function CountdownScreen() {
       <AppText {...BODY_TEXT} aria-live="polite">
         {isPressHintShown
           ? 'To send the alarm now, keep holding the button until it fills.'
-          : `Then an alarm with your position goes to ${recipients}.`}
+          : outcome}
       </AppText>
       <Touchable label="I'm OK" onPress={() => ride.confirmOk()} style={styles.okButton}>
         <Check size={iconSizes.xl} strokeWidth={3} color={colors.accent} />

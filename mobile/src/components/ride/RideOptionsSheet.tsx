@@ -11,14 +11,14 @@ import { RowGroup } from '../common/RowGroup';
 import { Sheet } from '../common/Sheet';
 import { GuidanceSettings } from '../settings/GuidanceSettings';
 import { ReturnTimeControl } from './ReturnTimeControl';
-import { useRideValue } from './useRideValue';
+import { useHasAlarm } from './useHasAlarm';
 
 export function RideOptionsSheet({ onClose }: { onClose: () => void }) {
   const { sharing } = useAdapters();
   const shareLink = useAppSelector(selectShareLink);
   const alarmContacts = useAppSelector(selectAlarmContacts);
   const { inactivityMin } = useAppSelector(selectSettings);
-  const hasAlarm = useRideValue((ride) => ride.alarmEnabled) && alarmContacts.length > 0;
+  const hasAlarm = useHasAlarm();
   return (
     <Sheet title="Ride options" onClose={onClose}>
       <AppText color="textSecondary">

@@ -1,12 +1,13 @@
 import { getDistanceM } from '@hoofway/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { markAddressUnsubscribed } from '../../store/contactsSlice';
 import {
   selectActiveRide,
   selectExpectedReturnAtMs,
   selectShareLink,
 } from '../../store/rideSelectors';
-import { STABLE, START_TIME_MS } from '../../testing/renderApp';
+import { STABLE, START_TIME_MS, TOM } from '../../testing/renderApp';
 import { LEFT_TURN_PLAN, renderRide } from '../../testing/renderRide';
 import { getHeading, longPressButton, pressButton } from '../../testing/userActions';
 
@@ -53,7 +54,7 @@ describe('guidance panel', () => {
 });
 
 describe('notices', () => {
-  test('retracing', async () => {
+  test('says when the rider is backtracking', async () => {
     const app = await renderRide();
     await app.rideTo(0, 200);
     app.backend.setMode('absent');
@@ -61,14 +62,14 @@ describe('notices', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Retracing/);
   });
 
-  test('no signal', async () => {
+  test('says when the network is down', async () => {
     const app = await renderRide();
     act(() => app.device.network.setOnline(false));
     await app.advanceClock(16_000);
     expect(screen.getByRole('alert')).toHaveTextContent(/No signal/);
   });
 
-  test('low battery', async () => {
+  test('says when the battery is low', async () => {
     const app = await renderRide();
     app.device.battery.setStatus({ levelPct: 12 });
     await act(() => app.runtime.refreshDeviceStatus());
@@ -141,6 +142,12 @@ describe('options', () => {
     await pressButton(app, 'Return time', 'switch');
     expect(selectExpectedReturnAtMs(app.runtime.store.getState())).toBe(START_TIME_MS + 3_600_000);
   });
+});
+
+test('shows the alarm as off once the last alarm contact has unsubscribed', async () => {
+  const app = await renderRide();
+  act(() => void app.runtime.store.dispatch(markAddressUnsubscribed(TOM.email)));
+  expect(screen.getByRole('button', { name: /^Alarm off/ })).toBeOnTheScreen();
 });
 
 test('keeps the screen awake', async () => {

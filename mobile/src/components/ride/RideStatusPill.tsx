@@ -7,12 +7,14 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSyncStatus } from '../../store/rideSelectors';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
+import { useHasAlarm } from './useHasAlarm';
 import { useRideValue } from './useRideValue';
 
 const SYNC_LABELS = { connecting: 'connecting', live: 'live', offline: 'no signal' };
 
 export function RideStatusPill({ onPress }: { onPress: () => void }) {
-  const isAlarmArmed = useRideValue((ride) => ride.alarmEnabled && ride.phase !== 'paused');
+  const isPaused = useRideValue(({ phase }) => phase === 'paused');
+  const isAlarmArmed = useHasAlarm() && !isPaused;
   const syncStatus = useAppSelector(selectSyncStatus);
   const Icon = isAlarmArmed ? ShieldCheck : ShieldOff;
   const status = `Alarm ${isAlarmArmed ? 'on' : 'off'} · ${SYNC_LABELS[syncStatus]}`;
