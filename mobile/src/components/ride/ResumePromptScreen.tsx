@@ -32,12 +32,6 @@ function RecordedTrackMap() {
 export function ResumePromptScreen() {
   const { ride } = useRuntime();
   const isPaused = useRideValue(({ phase }) => phase === 'paused');
-
-  async function resumeRide() {
-    if (isPaused) await ride.resumeRide();
-    await ride.dismissResumePrompt();
-  }
-
   return (
     <View style={styles.screen}>
       <FocusedStatusBar style="dark" />
@@ -59,7 +53,12 @@ export function ResumePromptScreen() {
         </View>
         <StorageFailureBanner />
         <RideFigures isStartTimeRequired />
-        <Button label="Resume ride" size="large" icon={Play} onPress={resumeRide} />
+        <Button
+          label="Resume ride"
+          size="large"
+          icon={Play}
+          onPress={() => ride.dismissResumePrompt()}
+        />
         <Button label="Finish and save" variant="secondary" onPress={() => ride.endRide()} />
       </BottomPanel>
     </View>
