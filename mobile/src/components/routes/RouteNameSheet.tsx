@@ -1,10 +1,9 @@
 import { Formik } from 'formik';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { getRouteNameError, normalizeRouteName } from '../../lib/planner/routeName';
+import { normalizeRouteName, validateRouteName } from '../../lib/planner/routeName';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { FormikTextField } from '../common/FormikTextField';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
 
 interface RouteNameSheetProps {
   title: string;
@@ -13,11 +12,6 @@ interface RouteNameSheetProps {
   /** The sheet closes when this resolves, and shows a failure when it rejects. */
   onSubmit: (name: string) => Promise<void>;
   onClose: () => void;
-}
-
-function validateForm({ name }: { name: string }) {
-  const error = getRouteNameError(name);
-  return error ? { name: error } : {};
 }
 
 export function RouteNameSheet({
@@ -32,19 +26,16 @@ export function RouteNameSheet({
     onClose();
   });
   return (
-    <Formik initialValues={{ name: initialName }} validate={validateForm} onSubmit={submission.run}>
+    <Formik initialValues={{ name: initialName }} onSubmit={submission.run}>
       {({ submitForm, isSubmitting }) => (
-        <Sheet
-          title={title}
-          onClose={onClose}
-          footer={<Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />}
-        >
+        <FormSheet title={title} submitLabel={submitLabel} onClose={onClose}>
           <FormikTextField
             name="name"
             label="Route name"
             autoFocus
             selectTextOnFocus
-            returnKeyType="done"
+            enterKeyHint="done"
+            validate={validateRouteName}
             onSubmitEditing={isSubmitting ? undefined : submitForm}
           />
           {submission.hasFailed && (
@@ -53,7 +44,7 @@ export function RouteNameSheet({
               message="The route couldn't be saved. Check that your phone has free space, and try again."
             />
           )}
-        </Sheet>
+        </FormSheet>
       )}
     </Formik>
   );

@@ -54,6 +54,14 @@ describe('list', () => {
     expect(screen.getByRole('button', { name: /^River ride/ })).toBeOnTheScreen();
   });
 
+  test('closing Rename asks before it discards a typed name', async () => {
+    const app = await renderRoutes();
+    await selectOption(app, 'Rename');
+    await fillField(app, 'Route name', 'River ride');
+    await pressButton(app, 'Close');
+    expect(getHeading('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('a deleted route stays gone after a restart', async () => {
     const app = await renderRoutes();
     await selectOption(app, 'Delete');

@@ -2,6 +2,7 @@ import { getDistanceM, getPathLengthM, type LatLon } from '@hoofway/core';
 import { MAX_ROUTE_NAME_LENGTH } from '../../store/routesSlice';
 import type { PickedFile } from '../../types/adapters';
 import type { RouteDetails } from '../../types/models';
+import { normalizeRouteName } from '../planner/routeName';
 import { createDrawnRoute, MIN_DRAWN_ROUTE_M } from './drawnRoute';
 import { GpxError } from './gpxError';
 import { assertGpxSize, readGpx } from './readGpx';
@@ -28,8 +29,8 @@ function joinSegments(segments: LatLon[][]): LatLon[][] {
   return groups.map((group) => group.flat());
 }
 
-function normalizeName(name: string): string {
-  const shortened = name.replace(/\s+/g, ' ').trim().slice(0, MAX_ROUTE_NAME_LENGTH);
+function truncateRouteName(name: string): string {
+  const shortened = normalizeRouteName(name).slice(0, MAX_ROUTE_NAME_LENGTH);
   // The cut may have split a surrogate pair.
   return shortened.replace(/[\ud800-\udbff]$/, '').trim();
 }
@@ -64,8 +65,8 @@ export async function importGpxRoute(file: PickedFile): Promise<ImportedRoute> {
   const documentName = longest.points === lines[0] ? document.name : null;
   return {
     name:
-      normalizeName(documentName ?? '') ||
-      normalizeName(file.name.replace(/(\.gpx|\.xml)+$/i, '')) ||
+      truncateRouteName(documentName ?? '') ||
+      truncateRouteName(file.name.replace(/(\.gpx|\.xml)+$/i, '')) ||
       DEFAULT_ROUTE_NAME,
     route,
     notice:

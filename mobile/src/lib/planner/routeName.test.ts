@@ -1,4 +1,4 @@
-import { getRouteNameError, normalizeRouteName } from './routeName';
+import { normalizeRouteName, validateRouteName } from './routeName';
 
 test('normalizeRouteName cleans pasted text', () => {
   expect(normalizeRouteName('  Mill\n\tloop ')).toBe('Mill loop');
@@ -8,6 +8,6 @@ test.each([
   [' \n', 'Give the route a name.'],
   ['x'.repeat(61), 'Use at most 60 characters.'],
   [` ${'x'.repeat(60)} `, undefined],
-])('getRouteNameError(%j) is %j', (text, expectedError) => {
-  expect(getRouteNameError(text)).toBe(expectedError);
+])('validateRouteName(%j) is %j', (text, expectedError) => {
+  expect(validateRouteName(text)).toBe(expectedError);
 });

@@ -5,7 +5,7 @@ export function normalizeRouteName(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-export function getRouteNameError(text: string): string | undefined {
+export function validateRouteName(text: string): string | undefined {
   const { length } = normalizeRouteName(text);
   if (length === 0) return 'Give the route a name.';
   if (length > MAX_ROUTE_NAME_LENGTH) return `Use at most ${MAX_ROUTE_NAME_LENGTH} characters.`;
