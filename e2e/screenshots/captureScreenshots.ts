@@ -37,10 +37,10 @@ async function loadScenes(nameParts: string[]): Promise<Scene[]> {
   return scenes.filter(({ name }) => nameParts.some((part) => name.includes(part)));
 }
 
-/** Runs in the page. A map of a screen beneath the current one has no size. */
+/** Runs in the page. A map of a screen beneath the current one has no size; one without a position has no layer. */
 function areMapsLoaded(): boolean {
   return [...document.querySelectorAll('.leaflet-container')]
-    .filter((map) => map.clientHeight > 0)
+    .filter((map) => map.clientHeight > 0 && map.querySelector('.leaflet-layer'))
     .every(
       (map) =>
         map.querySelector('.leaflet-tile') &&

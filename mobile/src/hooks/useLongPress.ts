@@ -12,6 +12,7 @@ export function useLongPress(onLongPress: () => void, onShortPress: () => void) 
   const { vibration } = useAdapters();
   const [progress] = useState(() => new Animated.Value(0));
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const hasCompleted = useRef(false);
   const latestOnLongPress = useRef(onLongPress);
 
   useEffect(() => {
@@ -21,12 +22,12 @@ export function useLongPress(onLongPress: () => void, onShortPress: () => void) 
 
   function resetPress() {
     clearTimeout(timeout.current);
-    timeout.current = undefined;
     progress.setValue(0);
   }
 
   function handlePressIn() {
     resetPress();
+    hasCompleted.current = false;
     Animated.timing(progress, {
       toValue: 1,
       duration: LONG_PRESS_DURATION_MS,
@@ -35,16 +36,20 @@ export function useLongPress(onLongPress: () => void, onShortPress: () => void) 
     }).start();
     timeout.current = setTimeout(() => {
       resetPress();
+      hasCompleted.current = true;
       vibration.playButtonFeedback();
       latestOnLongPress.current();
     }, LONG_PRESS_DURATION_MS);
   }
 
-  function handlePressOut() {
-    if (timeout.current === undefined) return;
-    resetPress();
-    onShortPress();
+  /** Follows every release, and also a screen reader's activation, which has no press-in. */
+  function handlePress() {
+    if (!hasCompleted.current) onShortPress();
+    hasCompleted.current = false;
   }
 
-  return { progress, pressHandlers: { onPressIn: handlePressIn, onPressOut: handlePressOut } };
+  return {
+    progress,
+    pressHandlers: { onPressIn: handlePressIn, onPressOut: resetPress, onPress: handlePress },
+  };
 }
