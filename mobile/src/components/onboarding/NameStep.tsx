@@ -1,3 +1,4 @@
+import { personNameSchema } from '@hoofway/core';
 import { Formik } from 'formik';
 import { Keyboard } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -14,7 +15,7 @@ export function NameStep() {
 
   function submitName(values: { name: string }) {
     Keyboard.dismiss();
-    dispatch(setRiderName(values.name.trim()));
+    dispatch(setRiderName(personNameSchema.parse(values.name)));
     openStepAfter('name');
   }
 

@@ -1,3 +1,4 @@
+import { personNameSchema } from '@hoofway/core';
 import { Formik } from 'formik';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -14,7 +15,7 @@ export function ProfileSheet({ onClose }: { onClose: () => void }) {
   const initialValues = { name, phoneNumber: phoneE164 ? formatPhoneNumber(phoneE164) : '' };
 
   function submitProfile(values: typeof initialValues) {
-    dispatch(setRiderName(values.name.trim()));
+    dispatch(setRiderName(personNameSchema.parse(values.name)));
     dispatch(setRiderPhone(parsePhoneNumber(values.phoneNumber, regionCode)));
     onClose();
   }

@@ -27,6 +27,14 @@ test('a stepper stops at its limit', async () => {
   expect(screen.getByRole('button', { name: 'Decrease time still' })).toBeDisabled();
 });
 
+test("stores the rider's name without pasted control characters", async () => {
+  const app = await renderSettings();
+  await pressButton(app, 'Anna');
+  await fillField(app, 'Your name', 'Anna\tBauer\n');
+  await pressButton(app, 'Save');
+  expect(selectProfile(app.runtime.store.getState()).name).toBe('Anna Bauer');
+});
+
 test("stores the rider's own number as E.164", async () => {
   const app = await renderSettings();
   await pressButton(app, 'Anna');
