@@ -18,7 +18,7 @@ export function AddAreaSheet({ near, onClose }: AddAreaSheetProps) {
       {place ? (
         <OfflineAreaOffer center={{ lat: place.lat, lon: place.lon }} name={place.name} />
       ) : (
-        <PlaceSearch near={near} autoFocus onSelect={setPlace} />
+        <PlaceSearch near={near} autoFocus hasMap={false} onSelect={setPlace} />
       )}
     </Sheet>
   );

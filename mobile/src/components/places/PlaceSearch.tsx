@@ -32,11 +32,13 @@ const PLACE_ICONS: Record<PlaceType, LucideIcon> = {
 interface PlaceSearchProps {
   near: LatLon | null;
   autoFocus?: boolean;
+  /** False when the screen has no map that a message could offer in place of the search. */
+  hasMap?: boolean;
   onSelect: (place: Place) => void;
 }
 
 /** A search field with its results beneath. */
-export function PlaceSearch({ near, autoFocus, onSelect }: PlaceSearchProps) {
+export function PlaceSearch({ near, autoFocus, hasMap = true, onSelect }: PlaceSearchProps) {
   const [text, setText] = useState('');
   const [selectedName, setSelectedName] = useState<string | null>(null);
   const { state, retrySearch } = usePlaceSearch(selectedName === null ? text : '', near);
@@ -86,12 +88,14 @@ export function PlaceSearch({ near, autoFocus, onSelect }: PlaceSearchProps) {
       {state.status === 'failed' && (
         <Banner
           icon={CloudOff}
-          message="Search needs a connection, and Hoofway can't be reached. You can still tap the map."
+          message={`Search needs a connection, and Hoofway can't be reached.${hasMap ? ' You can still tap the map.' : ''}`}
           action={{ label: 'Search again', onPress: retrySearch }}
         />
       )}
       {state.status === 'loaded' && state.places.length === 0 && (
-        <Banner message="Nothing found in the area that Hoofway covers. Try a nearby village, or tap the map." />
+        <Banner
+          message={`Nothing found in the area that Hoofway covers. Try a nearby village${hasMap ? ', or tap the map' : ''}.`}
+        />
       )}
       {state.status === 'loaded' && state.places.length > 0 && (
         <RowGroup>
