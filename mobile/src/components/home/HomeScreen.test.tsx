@@ -12,6 +12,14 @@ test('shows the rider and the stable on the map', async () => {
   expect(screen.getByLabelText('Stable')).toBeOnTheScreen();
 });
 
+test('a fix does not re-render the buttons', async () => {
+  const app = await renderApp();
+  const getButtonProps = () => screen.getByRole('button', { name: 'Start ride' }).props;
+  const propsBefore = getButtonProps();
+  await act(() => app.device.location.emitPosition(STABLE));
+  expect(getButtonProps()).toBe(propsBefore);
+});
+
 test('names who gets the alarm', async () => {
   await renderApp();
   expect(screen.getByText('Alarm goes to Tom')).toBeOnTheScreen();

@@ -1,7 +1,4 @@
 import { router } from 'expo-router';
-import House from 'lucide-react-native/icons/house';
-import Play from 'lucide-react-native/icons/play';
-import Route from 'lucide-react-native/icons/route';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,53 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { useStartRide } from '../../hooks/useStartRide';
 import { MAP_ZOOMS } from '../../lib/map/focus';
 import { selectStable } from '../../store/profileSlice';
 import { AppText } from '../common/AppText';
 import { BottomPanel, PANEL_OVERLAP } from '../common/BottomPanel';
-import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
 import { FocusedStatusBar } from '../common/FocusedStatusBar';
 import { IconButton } from '../common/IconButton';
 import { AppMap } from '../map/AppMap';
+import { HomeActions } from './HomeActions';
 import { HomeBanner } from './HomeBanner';
 import { HomeGreeting } from './HomeGreeting';
-
-function HomeActions() {
-  const stable = useAppSelector(selectStable);
-  const { startRide, startRideSheet } = useStartRide();
-  const isShortWindow = useIsShortWindow();
-  const secondarySize = isShortWindow ? 'small' : 'regular';
-  return (
-    <>
-      <Button
-        label="Start ride"
-        size="large"
-        icon={Play}
-        onPress={() => startRide({ type: 'free' })}
-      />
-      <ButtonRow>
-        <Button
-          label="Home to stable"
-          variant="secondary"
-          size={secondarySize}
-          icon={isShortWindow ? undefined : House}
-          onPress={() => (stable ? startRide({ type: 'home' }) : router.push('/stable'))}
-        />
-        <Button
-          label="Plan route"
-          variant="secondary"
-          size={secondarySize}
-          icon={isShortWindow ? undefined : Route}
-          onPress={() => router.push('/planner')}
-        />
-      </ButtonRow>
-      {startRideSheet}
-    </>
-  );
-}
 
 export function HomeScreen() {
   const insets = useSafeAreaInsets();
