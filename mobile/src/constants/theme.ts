@@ -5,7 +5,6 @@ export const colors = {
   ...palette,
   onAccent: palette.background,
   scrim: 'rgba(6, 9, 7, 0.72)',
-  accentTint: 'rgba(169, 199, 160, 0.14)',
   cautionTint: '#2B2517',
   illustrationFar: '#C9DBB6',
   illustrationNear: '#7FA479',

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { useAdapters } from './useAdapters';
 
-export const LONG_PRESS_DURATION_MS = 1_000;
+const LONG_PRESS_DURATION_MS = 1_000;
 
 /**
  * Times a long press and animates `progress` from 0 to 1. Pressable's own `onLongPress` is

@@ -75,6 +75,6 @@ export interface MapViewProps {
   onPress: (position: LatLon) => void;
   /** The user is dragging the map. May be called many times per gesture. */
   onDrag: () => void;
-  /** The camera came to rest, for any reason. */
+  /** The camera became idle, for any reason. */
   onCameraChange: (camera: MapCamera) => void;
 }

@@ -24,7 +24,7 @@ const TONES = {
   },
 } as const;
 
-export interface BannerProps {
+interface BannerProps {
   message: string;
   tone?: keyof typeof TONES;
   icon?: LucideIcon;

@@ -31,11 +31,11 @@ export function Row({
   isDestructive,
   onPress,
 }: RowProps) {
-  const hasRoomForIcon = !useHasLargeText();
+  const isIconVisible = !useHasLargeText();
   const iconColor = isDestructive ? colors.destructive : colors.accent;
   const content = (
     <>
-      {hasRoomForIcon && (leading ?? (Icon && <Icon size={iconSizes.md} color={iconColor} />))}
+      {isIconVisible && (leading ?? (Icon && <Icon size={iconSizes.md} color={iconColor} />))}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isDestructive ? 'destructive' : 'textPrimary'}>
           {title}

@@ -5,7 +5,7 @@ import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-export interface StepperProps {
+interface StepperProps {
   /** Names the value in the buttons' labels: "Decrease <label>", "Increase <label>". */
   label: string;
   value: number;

@@ -1,7 +1,7 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { opacities } from '../../constants/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   /** The accessibility label. */
   label: string;
   style?: StyleProp<ViewStyle>;

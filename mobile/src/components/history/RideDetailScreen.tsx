@@ -31,7 +31,7 @@ import { MapScreenLayout } from '../map/MapScreenLayout';
 import { createEndpointMarkers } from '../map/markers';
 import { PanelHeading } from '../map/PanelHeading';
 import { RideAgainButton } from './RideAgainButton';
-import { RideFigures } from './RideFigures';
+import { RideSummaryFigures } from './RideSummaryFigures';
 
 const NO_TRACK: TrackPoint[] = [];
 /** Below GPS error, so the drawn line looks the same with a fraction of the points. */
@@ -130,7 +130,7 @@ function RideDetail({ ride, isSummary }: { ride: RideSummary; isSummary: boolean
       {gpxExport.hasFailed && (
         <Banner isCompact tone="error" message="The ride couldn't be exported. Please try again." />
       )}
-      <RideFigures ride={ride} track={track} />
+      <RideSummaryFigures ride={ride} track={track} />
       {isDeleteSheetOpen && (
         <ConfirmSheet
           title="Delete this ride?"

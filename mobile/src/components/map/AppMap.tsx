@@ -27,7 +27,7 @@ import { useTileSource } from './useTileSource';
 const NO_POINTS: readonly LatLon[] = [];
 
 export interface AppMapProps {
-  /** Null when no position is known; the map then opens on a place that has map data. */
+  /** Null when no position is known; the map then opens on a location that has map data. */
   focus: MapFocus | null;
   /** Edges that panels or controls cover. The camera, credit and recentre button avoid them. */
   insets?: Partial<MapInsets>;

@@ -22,7 +22,7 @@ interface MapScreenLayoutProps {
 export function MapScreenLayout({ map, toolbar, tools, footer, children }: MapScreenLayoutProps) {
   const [contentHeight, setContentHeight] = useState(0);
   const [visibleHeight, setVisibleHeight] = useState(0);
-  const isContentCut = Math.round(contentHeight) > Math.round(visibleHeight);
+  const isContentOverflowing = Math.round(contentHeight) > Math.round(visibleHeight);
   const toolbarTop = useSafeAreaInsets().top + spacing.sm;
   const insets = {
     top: toolbarTop + touchTargets.minimum,
@@ -44,7 +44,7 @@ export function MapScreenLayout({ map, toolbar, tools, footer, children }: MapSc
           persistentScrollbar
           onContentSizeChange={(_, height) => setContentHeight(height)}
           onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
-          style={[styles.scrollView, isContentCut && styles.cutScrollView]}
+          style={[styles.scrollView, isContentOverflowing && styles.overflowingScrollView]}
           contentContainerStyle={styles.content}
         >
           {children}
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   panel: { maxHeight: '56%' },
   // It spans the panel's width, so that the scroll bar and the rule lie outside the content.
   scrollView: { marginHorizontal: -spacing.lg },
-  cutScrollView: { boxShadow: `0 1px 0 ${colors.border}` },
+  overflowingScrollView: { boxShadow: `0 1px 0 ${colors.border}` },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -10,7 +10,7 @@ const CENTRAL_EUROPE: MapFocus = {
   zoom: MIN_TILE_ZOOM,
 };
 
-/** A place that has map data: the first stored area, or else the server's first region. */
+/** A location that has map data: the first stored area, or else the server's first region. */
 export function useFallbackFocus(isNeeded: boolean): MapFocus {
   const { api } = useRuntime();
   const storedCenter = useOfflineMapsState().areas.at(0)?.center;

@@ -20,7 +20,7 @@ export function useMapCamera(focus: MapFocus, viewport: Viewport) {
     recenter: () => setState(createCameraState(focus, viewport)),
     handleDrag: () =>
       setState((current) => (current.isDetached ? current : { ...current, isDetached: true })),
-    handleCameraChange: (restingCamera: MapCamera) =>
-      setState((current) => ({ ...current, restingCamera })),
+    handleCameraChange: (idleCamera: MapCamera) =>
+      setState((current) => ({ ...current, idleCamera })),
   };
 }

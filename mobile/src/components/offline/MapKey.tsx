@@ -4,6 +4,7 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
+import { MAP_CREDIT } from '../map/mapCredit';
 
 const SWATCH_WIDTH = 64;
 const SWATCH_HEIGHT = 28;
@@ -46,7 +47,7 @@ export function MapKey() {
         ))}
       </Card>
       <AppText variant="caption" color="textMuted">
-        Map data © OpenStreetMap contributors
+        Map data {MAP_CREDIT}
       </AppText>
     </Section>
   );

@@ -68,9 +68,9 @@ export function OfflineMapsScreen() {
   const { offlineMaps } = useRuntime();
   const state = useOfflineMapsState();
   const stable = useAppSelector(selectStable);
-  const [isAdding, setIsAdding] = useState(false);
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const isEmpty = !stable && state.areas.length === 0 && state.downloads.length === 0;
-  const addAction = { label: 'Add an area', icon: Plus, onPress: () => setIsAdding(true) };
+  const addAction = { label: 'Add an area', icon: Plus, onPress: () => setIsAddSheetOpen(true) };
 
   return (
     <Screen
@@ -95,7 +95,7 @@ export function OfflineMapsScreen() {
         ) : (
           <AreaList state={state} stable={stable} />
         ))}
-      {isAdding && <AddAreaSheet near={stable} onClose={() => setIsAdding(false)} />}
+      {isAddSheetOpen && <AddAreaSheet near={stable} onClose={() => setIsAddSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { formatDataDate, formatSize } from './areaText';
 
 function AreaActions({ area }: { area: OfflineArea }) {
   const { offlineMaps } = useRuntime();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const update = useAsyncAction(() => offlineMaps.updateArea(area));
   return (
     <>
@@ -44,16 +44,16 @@ function AreaActions({ area }: { area: OfflineArea }) {
           icon={Trash}
           variant="secondary"
           size="small"
-          onPress={() => setIsConfirming(true)}
+          onPress={() => setIsDeleteSheetOpen(true)}
         />
       </ButtonRow>
-      {isConfirming && (
+      {isDeleteSheetOpen && (
         <ConfirmSheet
           title="Delete this map?"
           message={`This frees up to ${formatSize(area.sizeBytes)}. Your routes and rides stay, and you can download the map again.`}
           confirmLabel="Delete map"
           onConfirm={() => offlineMaps.deleteArea(area.id)}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setIsDeleteSheetOpen(false)}
         />
       )}
     </>

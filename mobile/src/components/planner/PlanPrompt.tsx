@@ -1,7 +1,7 @@
 import { MAX_WAYPOINT_COUNT, type LatLon } from '@hoofway/core';
 import House from 'lucide-react-native/icons/house';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { isSamePosition } from '../../lib/map/focus';
+import { isSamePosition } from '../../lib/map/position';
 import type { Plan } from '../../lib/planner/plan';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';

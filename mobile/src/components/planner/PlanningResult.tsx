@@ -20,11 +20,11 @@ interface PlanningResultProps {
 export function PlanningResult({ planning, routeName, onUndo }: PlanningResultProps) {
   const isNarrow = useIsNarrowForText();
   if (planning.status === 'failed') {
-    const { title, message, remedy } = planning.failure;
+    const { title, message, recoveryAction } = planning.failure;
     return (
       <>
         <PanelHeading title={title} subtitle={message} />
-        {remedy === 'retry' ? (
+        {recoveryAction === 'retry' ? (
           <ButtonRow>
             <Button
               label="Saved routes"

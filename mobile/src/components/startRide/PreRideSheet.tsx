@@ -31,7 +31,7 @@ function BlockedRideSheet({ issue, onClose }: { issue: BlockingIssue; onClose: (
   );
 }
 
-/** Shows what stands between the rider and a safe start, and follows changes while it is open. */
+/** Shows the blocking issue or the warnings before a ride, and updates while it is open. */
 export function PreRideSheet({ hasStartFailed, isStarting, onStart, onClose }: PreRideSheetProps) {
   const permissions = useAppSelector(selectPermissions);
   const battery = useAppSelector(selectBattery);

@@ -7,14 +7,14 @@ import { DeleteAllDataSheet } from './DeleteAllDataSheet';
 
 export function StorageFailureScreen() {
   const runtime = useRuntime();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   return (
     <Screen
       footer={
         <Button
           label="Delete my data and start again"
           variant="text"
-          onPress={() => setIsDeleting(true)}
+          onPress={() => setIsDeleteSheetOpen(true)}
         />
       }
     >
@@ -23,7 +23,7 @@ export function StorageFailureScreen() {
         message="Nothing has been changed or deleted. Free some space or restart your phone, then try again."
         onRetry={() => runtime.retryStorage()}
       />
-      {isDeleting && <DeleteAllDataSheet onClose={() => setIsDeleting(false)} />}
+      {isDeleteSheetOpen && <DeleteAllDataSheet onClose={() => setIsDeleteSheetOpen(false)} />}
     </Screen>
   );
 }

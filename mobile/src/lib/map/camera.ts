@@ -31,7 +31,7 @@ export interface Viewport {
   insets: MapInsets;
 }
 
-export function getWorldSize(zoom: number): number {
+function getWorldSize(zoom: number): number {
   return TILE_DISPLAY_SIZE * 2 ** zoom;
 }
 

@@ -1,6 +1,7 @@
 import type { LatLon } from '@hoofway/core';
 import type { CameraTarget, MapCamera } from '../../types/mapView';
 import { arePointsVisible, getCenteredCamera, getFittedCamera, type Viewport } from './camera';
+import { isSamePosition } from './position';
 
 /** Zooms at which the map shows a district, the ways around a stable, and the next junction. */
 export const MAP_ZOOMS = { district: 12, surroundings: 14, junction: 16 } as const;
@@ -35,7 +36,7 @@ function padViewport({ size, insets }: Viewport, padding: number): Viewport {
 }
 
 /** The target that shows `focus`, whatever the camera showed before. */
-export function getFocusTarget(focus: MapFocus, viewport: Viewport): CameraTarget {
+function getFocusTarget(focus: MapFocus, viewport: Viewport): CameraTarget {
   const camera =
     focus.type === 'follow'
       ? getCenteredCamera(focus.point, focus.zoom, viewport)
@@ -60,23 +61,19 @@ export function isSameFocus(first: MapFocus, second: MapFocus): boolean {
   );
 }
 
-export function isSamePosition(first: LatLon, second: LatLon): boolean {
-  return first.lat === second.lat && first.lon === second.lon;
-}
-
 export interface CameraState {
   focus: MapFocus;
   viewport: Viewport;
   target: CameraTarget;
-  /** Where the map view last came to rest. */
-  restingCamera: MapCamera;
+  /** The camera that the map view reported when it last became idle. */
+  idleCamera: MapCamera;
   /** True from a drag until the camera returns to the focus. */
   isDetached: boolean;
 }
 
 export function createCameraState(focus: MapFocus, viewport: Viewport): CameraState {
   const target = getFocusTarget(focus, viewport);
-  return { focus, viewport, target, restingCamera: target, isDetached: false };
+  return { focus, viewport, target, idleCamera: target, isDetached: false };
 }
 
 /** The state after `focus`, `viewport` or both have changed. */
@@ -85,21 +82,18 @@ export function updateCameraState(
   focus: MapFocus,
   viewport: Viewport,
 ): CameraState {
-  const unmovedState = { ...state, focus, viewport };
+  const stateWithSameTarget = { ...state, focus, viewport };
   if (focus.type === 'follow') {
-    if (state.isDetached) return unmovedState;
+    if (state.isDetached) return stateWithSameTarget;
     const isContinued = state.focus.type === 'follow' && state.focus.zoom === focus.zoom;
     if (!isContinued || viewport !== state.viewport) return createCameraState(focus, viewport);
-    const camera = getCenteredCamera(focus.point, state.restingCamera.zoom, viewport);
-    return { ...unmovedState, target: { ...camera, isPanOnly: true } };
+    const camera = getCenteredCamera(focus.point, state.idleCamera.zoom, viewport);
+    return { ...stateWithSameTarget, target: { ...camera, isPanOnly: true } };
   }
-  if (state.isDetached && isSameFocus(state.focus, focus)) return unmovedState;
+  if (state.isDetached && isSameFocus(state.focus, focus)) return stateWithSameTarget;
   const innerViewport = padViewport(viewport, REVEAL_PADDING);
-  if (
-    focus.type === 'reveal' &&
-    arePointsVisible(focus.points, state.restingCamera, innerViewport)
-  ) {
-    return unmovedState;
+  if (focus.type === 'reveal' && arePointsVisible(focus.points, state.idleCamera, innerViewport)) {
+    return stateWithSameTarget;
   }
   return createCameraState(focus, viewport);
 }

@@ -1,5 +1,5 @@
 import type { LatLon } from '@hoofway/core';
-import { isSamePosition } from './focus';
+import { isSamePosition } from './position';
 
 export const CHUNK_SEGMENT_COUNT = 250;
 

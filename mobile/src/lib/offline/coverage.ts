@@ -42,7 +42,7 @@ export function getOldestExtractTimestamp(areas: OfflineArea[]): string | null {
   return clips.flatMap(({ extractTimestamp }) => extractTimestamp ?? []).sort()[0] ?? null;
 }
 
-/** The clip that contains all of `points` with the most room for detours around them. */
+/** The clip that contains all of `points` with the largest margin for detours around them. */
 export function findBestClip(areas: OfflineArea[], points: readonly LatLon[]) {
   return areas
     .flatMap((area) => area.clips.map((clip, clipIndex) => ({ area, clip, clipIndex })))

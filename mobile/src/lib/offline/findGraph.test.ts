@@ -47,7 +47,7 @@ describe('findBestClip', () => {
     return { id, clips: [{ bounds, graphFormatVersion }] };
   }
 
-  test('prefers the area with the most room around the points', () => {
+  test('prefers the area with the largest margin around the points', () => {
     const areas = [createArea('edge', 14_000), createArea('centered', 2_000)];
     expect(findBestClip(areas, [start, end]).area.id).toBe('centered');
   });

@@ -16,11 +16,11 @@ const ROUTE_POINTS = [CENTER, offsetPoint(CENTER, 900, 0)];
 
 let server, device, maps;
 
-const settle = () => device.clock.advance(0);
+const flushPendingTasks = () => device.clock.advance(0);
 
 async function launchApp() {
   maps = createOfflineMaps(device.relaunchApp());
-  await settle();
+  await flushPendingTasks();
 }
 
 async function launchWithBundle(bundledRegion) {
@@ -31,18 +31,18 @@ async function launchWithBundle(bundledRegion) {
 
 async function downloadArea() {
   await maps.downloadArea(AREA_REQUEST);
-  await settle();
+  await flushPendingTasks();
 }
 
 async function updateArea() {
   server.dataVersion = 2;
   await maps.updateArea(maps.getState().areas[0]);
-  await settle();
+  await flushPendingTasks();
 }
 
 async function keepRouteTiles(routeId = 'route-1') {
   await maps.keepRouteTiles(routeId, ROUTE_POINTS);
-  await settle();
+  await flushPendingTasks();
 }
 
 const hasCenterTile = async (zoom) => (await maps.readTile(getTileAt(CENTER, zoom))) !== null;
@@ -120,7 +120,7 @@ describe('area download', () => {
     await downloadArea();
     expect(maps.getState().downloads).toMatchObject([{ errorCode: 'serverUnreachable' }]);
     device.network.setOnline(true);
-    await settle();
+    await flushPendingTasks();
     expect(maps.getState().areas).toHaveLength(1);
   });
 
@@ -144,7 +144,7 @@ describe('area download', () => {
     await downloadArea();
     await maps.cancelDownload(maps.getState().downloads[0].id);
     respond();
-    await settle();
+    await flushPendingTasks();
     expect([...device.disk.files.keys()]).toEqual([]);
   });
 });

@@ -4,7 +4,7 @@ import type { Plan } from './plan';
 
 /**
  * A loop fills the view. While the rider places points, the camera moves only when the route
- * leaves the view, so that the map stays put under their finger.
+ * leaves the view, so that the map does not move between taps.
  */
 export function getPlannerFocus(
   plan: Plan,

@@ -7,7 +7,7 @@ export interface PlanningFailure {
   title: string;
   message: string;
   /** `retry` when the same request can succeed later, `edit` when the plan must change. */
-  remedy: 'retry' | 'edit';
+  recoveryAction: 'retry' | 'edit';
   /** The index in `plan.points` of the point at fault. */
   pointIndex?: number;
 }
@@ -18,12 +18,12 @@ export function describeEmptyResult(plan: Plan): PlanningFailure {
     ? {
         title: 'No loop found',
         message: 'Try another distance, or tap the map to start somewhere else.',
-        remedy: 'edit',
+        recoveryAction: 'edit',
       }
     : {
         title: 'Start and end are the same place',
         message: 'Move one of them, or choose Loop for a round trip.',
-        remedy: 'edit',
+        recoveryAction: 'edit',
       };
 }
 
@@ -32,14 +32,14 @@ export function describePlanningError(error: unknown, plan: Plan): PlanningFailu
     return {
       title: "Can't reach the planner",
       message: 'Your points are kept, and your saved routes still work.',
-      remedy: 'retry',
+      recoveryAction: 'retry',
     };
   }
   if (error.status === TOO_MANY_REQUESTS_STATUS) {
     return {
       title: 'The planner is busy',
       message: 'Wait a minute and try again. Your points are kept.',
-      remedy: 'retry',
+      recoveryAction: 'retry',
     };
   }
   const { pointIndex = 0 } = error;
@@ -49,14 +49,14 @@ export function describePlanningError(error: unknown, plan: Plan): PlanningFailu
       return {
         title: 'Outside the map',
         message: `There is no riding map for ${pointName} yet. You can still record a ride there, with the live link and the alarm.`,
-        remedy: 'edit',
+        recoveryAction: 'edit',
         pointIndex,
       };
     case 'no_nearby_way':
       return {
         title: 'No way nearby',
         message: `There is no way open to horses near ${pointName}. Move it closer to a track or lane.`,
-        remedy: 'edit',
+        recoveryAction: 'edit',
         pointIndex,
       };
     case 'no_route':
@@ -64,7 +64,7 @@ export function describePlanningError(error: unknown, plan: Plan): PlanningFailu
       return {
         title: 'No route for horses',
         message: `No way open to horses connects ${pointName} with the rest of your route. Move or remove it.`,
-        remedy: 'edit',
+        recoveryAction: 'edit',
         pointIndex,
       };
     default:
@@ -72,7 +72,7 @@ export function describePlanningError(error: unknown, plan: Plan): PlanningFailu
         title: "This route can't be planned",
         message:
           'The planner refused these points. Move them, or update Hoofway if it keeps happening.',
-        remedy: 'edit',
+        recoveryAction: 'edit',
       };
   }
 }

@@ -1,6 +1,6 @@
 import type { BatteryStatus, Permissions } from '../../types/adapters';
 
-export const LOW_BATTERY_PCT = 25;
+const LOW_BATTERY_PCT = 25;
 
 /** A ride cannot start with one of these. */
 export type BlockingIssue = 'locationDenied' | 'locationServiceOff' | 'locationApproximate';

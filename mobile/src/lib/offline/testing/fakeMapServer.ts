@@ -13,9 +13,9 @@ import { AxiosError } from 'axios';
 
 export const CENTER = { lat: 48.6, lon: 8.87 };
 export const OUTSIDE_COVERAGE = { lat: 40, lon: 0 };
-export const ESTIMATED_SIZE_BYTES = 23e6;
+const ESTIMATED_SIZE_BYTES = 23e6;
 /** Large enough for three batches of tiles. */
-export const REGION_BOUNDS = padBounds(getBounds([CENTER]), 2_500);
+const REGION_BOUNDS = padBounds(getBounds([CENTER]), 2_500);
 
 /** The three map endpoints over one region. Every tile's single byte is `dataVersion`. */
 export function createFakeMapServer() {

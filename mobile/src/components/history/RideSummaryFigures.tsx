@@ -20,7 +20,13 @@ const GAITS: { gait: Gait; name: string; color: ColorName }[] = [
   { gait: 'canter', name: 'Canter', color: 'wayBridleway' },
 ];
 
-export function RideFigures({ ride, track }: { ride: RideSummary; track: readonly TrackPoint[] }) {
+export function RideSummaryFigures({
+  ride,
+  track,
+}: {
+  ride: RideSummary;
+  track: readonly TrackPoint[];
+}) {
   const units = useAppSelector(selectUnits);
   const durationsMs = useMemo(() => estimateGaitDurationsMs(track), [track]);
   const shares = GAITS.filter(({ gait }) => durationsMs[gait] >= MINUTE_MS).map(
