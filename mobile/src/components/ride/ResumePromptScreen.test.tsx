@@ -34,3 +34,9 @@ test('Finish and save opens the summary', async () => {
   await pressButton(app, 'Finish and save');
   expect(getHeading('Ride saved')).toBeOnTheScreen();
 });
+
+test('SOS raises the alarm without resuming first', async () => {
+  const app = await relaunchDuringRide();
+  await longPressButton(app, 'SOS');
+  expect(selectActiveRide(app.runtime.store.getState()).phase).toBe('alarm');
+});

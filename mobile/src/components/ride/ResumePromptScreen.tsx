@@ -1,11 +1,14 @@
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMPACT_MAX_FONT_SCALE } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useTransientFlag } from '../../hooks/useTransientFlag';
 import { selectStable } from '../../store/profileSlice';
+import { SosButton } from '../alarm/SosButton';
 import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
 import { BottomPanel, PANEL_OVERLAP } from '../common/BottomPanel';
 import { Button } from '../common/Button';
 import { FocusedStatusBar } from '../common/FocusedStatusBar';
@@ -31,11 +34,16 @@ function RecordedTrackMap() {
 
 export function ResumePromptScreen() {
   const { ride } = useRuntime();
+  const insets = useSafeAreaInsets();
+  const [isPressHintShown, showPressHint] = useTransientFlag();
   const isPaused = useRideValue(({ phase }) => phase === 'paused');
   return (
     <View style={styles.screen}>
       <FocusedStatusBar style="dark" />
       <RecordedTrackMap />
+      <View style={[styles.sos, { top: insets.top + spacing.sm }]}>
+        <SosButton onShortPress={showPressHint} />
+      </View>
       <BottomPanel>
         <View>
           <AppText role="heading" variant="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
@@ -51,6 +59,9 @@ export function ResumePromptScreen() {
               : 'Your path is saved, and recording goes on.'}
           </AppText>
         </View>
+        {isPressHintShown && (
+          <Banner isCompact tone="caution" message="Hold SOS to send the alarm" />
+        )}
         <StorageFailureBanner />
         <RideFigures isStartTimeRequired />
         <Button
@@ -65,4 +76,7 @@ export function ResumePromptScreen() {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  sos: { position: 'absolute', right: spacing.lg },
+});

@@ -7,13 +7,11 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTransientFlag } from '../../hooks/useTransientFlag';
-import { selectAlarmContacts } from '../../store/contactsSlice';
 import { selectStable } from '../../store/profileSlice';
-import { EmergencyCallSheet } from '../alarm/EmergencyCallSheet';
+import { SosButton } from '../alarm/SosButton';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { BottomPanel, PANEL_OVERLAP } from '../common/BottomPanel';
-import { LongPressButton } from '../common/LongPressButton';
 import { StableEditor } from '../stable/StableEditor';
 import { GuidancePanel } from './GuidancePanel';
 import { RideControls } from './RideControls';
@@ -26,10 +24,9 @@ import { RideStatusPill } from './RideStatusPill';
 export function RideScreen() {
   const { ride } = useRuntime();
   const hasStable = useAppSelector(selectStable) !== null;
-  const hasAlarmContact = useAppSelector(selectAlarmContacts).length > 0;
   const isShortWindow = useIsShortWindow();
   const [overlayHeight, setOverlayHeight] = useState(0);
-  const [dialog, setDialog] = useState<'options' | 'emergencyCall' | 'stableEditor' | null>(null);
+  const [dialog, setDialog] = useState<'options' | 'stableEditor' | null>(null);
   const [isPressHintShown, showPressHint] = useTransientFlag();
   const [isBackHintShown, showBackHint] = useTransientFlag();
   const closeDialog = () => setDialog(null);
@@ -57,14 +54,7 @@ export function RideScreen() {
         >
           <View style={styles.statusRow}>
             <RideStatusPill onPress={() => setDialog('options')} />
-            <LongPressButton
-              label="SOS"
-              variant="alarm"
-              onLongPress={() =>
-                hasAlarmContact ? ride.raiseManualAlarm() : setDialog('emergencyCall')
-              }
-              onShortPress={showPressHint}
-            />
+            <SosButton onShortPress={showPressHint} />
           </View>
           {hint ? (
             <Banner isCompact tone="caution" icon={Pointer} message={hint} />
@@ -91,7 +81,6 @@ export function RideScreen() {
         )}
       </BottomPanel>
       {dialog === 'options' && <RideOptionsSheet onClose={closeDialog} />}
-      {dialog === 'emergencyCall' && <EmergencyCallSheet onClose={closeDialog} />}
     </View>
   );
 }
