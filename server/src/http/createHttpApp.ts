@@ -10,6 +10,8 @@ import { logResponse, serializeError, serializeRequest } from './logging';
 import { registerSecurityHeaders } from './securityHeaders';
 
 const MAX_BODY_BYTES = 512 * 1_024;
+/** Above the size of a watcher's usual poll, which would gain little for the CPU time. */
+const MIN_COMPRESSED_BYTES = 4 * 1_024;
 const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
 
 /** Without this, a keep-alive connection that was busy at `close()` would hold up the shutdown. */
@@ -42,8 +44,8 @@ export async function createHttpApp(config: ServerConfig): Promise<FastifyInstan
   app.addHook('onResponse', logResponse);
   closeConnectionsOnShutdown(app);
 
-  await registerSecurityHeaders(app);
+  registerSecurityHeaders(app);
   await registerRequestLimit(app);
-  await app.register(compress, { globalDecompression: false });
+  await app.register(compress, { globalDecompression: false, threshold: MIN_COMPRESSED_BYTES });
   return app;
 }

@@ -1,5 +1,6 @@
 import type { Delivery, DeliveryStatus } from '@hoofway/core';
 import type { Database } from '../database/database';
+import { precompileQuery } from '../database/precompileQuery';
 
 /** A contact with an email and an SMS copy reports the better status of the two. */
 const STATUSES_BEST_FIRST: DeliveryStatus[] = [
@@ -14,14 +15,17 @@ function isBetterStatus(status: DeliveryStatus, other: DeliveryStatus): boolean 
   return STATUSES_BEST_FIRST.indexOf(status) < STATUSES_BEST_FIRST.indexOf(other);
 }
 
-/** One entry per message and contact, oldest first. Dropped messages are left out. */
-export async function listDeliveries(database: Database, tokenHash: Buffer): Promise<Delivery[]> {
-  const rows = await database
+const queryDeliveries = precompileQuery((database, tokenHash: Buffer) =>
+  database
     .selectFrom('deliveries')
     .select(['messageType', 'messageKey', 'contactIds', 'status', 'updatedAt', 'acknowledgedAt'])
     .where('tokenHash', '=', tokenHash)
-    .orderBy('id')
-    .execute();
+    .orderBy('id'),
+);
+
+/** One entry per message and contact, oldest first. Dropped messages are left out. */
+export async function listDeliveries(database: Database, tokenHash: Buffer): Promise<Delivery[]> {
+  const rows = await queryDeliveries(database, tokenHash);
 
   const deliveries = new Map<string, Delivery>();
   for (const { messageType, messageKey, acknowledgedAt, ...row } of rows) {

@@ -3,6 +3,7 @@ import { listAcknowledgedNames } from '../alarms/acknowledgements';
 import { selectAlarmsOfRide } from '../alarms/alarmStore';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
+import { precompileQuery } from '../database/precompileQuery';
 import { requireTombstone } from './rideAccess';
 
 /** The newest open alarm, otherwise the most recently cancelled one. */
@@ -24,16 +25,19 @@ async function readLatestAlarm(database: Database, tokenHash: Buffer): Promise<L
   };
 }
 
+const queryRide = precompileQuery((database, tokenHash: Buffer) =>
+  database
+    .selectFrom('rides')
+    .selectAll()
+    .select(({ exists }) => exists(selectAlarmsOfRide()).as('hasAlarms'))
+    .where('tokenHash', '=', tokenHash),
+);
+
 export async function readLiveRide(
   { database, clock, describeLocation }: ServerContext,
   tokenHash: Buffer,
 ): Promise<LiveResponse> {
-  const ride = await database
-    .selectFrom('rides')
-    .selectAll()
-    .select(({ exists }) => exists(selectAlarmsOfRide()).as('hasAlarms'))
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const ride = (await queryRide(database, tokenHash)).at(0);
   if (!ride) {
     await requireTombstone(database, tokenHash);
     return { state: 'finished' };

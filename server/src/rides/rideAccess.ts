@@ -2,6 +2,7 @@ import { tokenSchema } from '@hoofway/core';
 import { z } from 'zod';
 import { runTransaction, type ServerContext, type TransactionContext } from '../context';
 import type { Database } from '../database/database';
+import { precompileQuery } from '../database/precompileQuery';
 import type { Ride } from '../database/schema';
 import { HttpError } from '../http/httpError';
 import { getWriter, type WriteRequest } from '../http/writer';
@@ -34,15 +35,14 @@ export function lockShareToken(database: Database, tokenHash: Buffer) {
 }
 
 /** Takes the token's lock and reads the ride in one round trip, which is the common case. */
-function lockExistingRide(database: Database, tokenHash: Buffer): Promise<Ride | undefined> {
-  return database
+const lockExistingRide = precompileQuery((database, tokenHash: Buffer) =>
+  database
     .selectFrom('shareTokens')
     .innerJoin('rides', 'rides.tokenHash', 'shareTokens.tokenHash')
     .selectAll('rides')
     .where('shareTokens.tokenHash', '=', tokenHash)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
+    .forNoKeyUpdate(),
+);
 
 interface TokenLock {
   deviceHash: Buffer;
@@ -57,7 +57,7 @@ async function lockOrBindShareToken(
   tokenHash: Buffer,
   deviceHash: Buffer,
 ): Promise<TokenLock> {
-  const ride = await lockExistingRide(database, tokenHash);
+  const ride = (await lockExistingRide(database, tokenHash)).at(0);
   if (ride) return { deviceHash: ride.deviceHash, ride };
 
   const { numInsertedOrUpdatedRows } = await database

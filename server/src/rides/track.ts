@@ -1,5 +1,6 @@
 import type { SharedRouteResponse, TrackPoint, TrackResponse } from '@hoofway/core';
 import type { Database } from '../database/database';
+import { precompileQuery } from '../database/precompileQuery';
 import type { Ride } from '../database/schema';
 import { requireTombstone } from './rideAccess';
 import { convertToUtc, type RideChanges } from './rideStore';
@@ -30,23 +31,32 @@ export async function updateRideWithPoints(
     .execute();
 }
 
+const queryChunks = precompileQuery(
+  (database, tokenHash: Buffer, fromIndex: number, toIndex: number) =>
+    database
+      .selectFrom('rides')
+      .leftJoin('trackChunks', (join) =>
+        join
+          .onRef('trackChunks.tokenHash', '=', 'rides.tokenHash')
+          .on('endIndex', '>', fromIndex)
+          .on('startIndex', '<', toIndex),
+      )
+      .select(['startIndex', 'points'])
+      .where('rides.tokenHash', '=', tokenHash)
+      .orderBy('endIndex'),
+);
+
 export async function readTrackPage(
   database: Database,
   tokenHash: Buffer,
   fromIndex: number,
 ): Promise<TrackResponse> {
-  const chunks = await database
-    .selectFrom('rides')
-    .leftJoin('trackChunks', (join) =>
-      join
-        .onRef('trackChunks.tokenHash', '=', 'rides.tokenHash')
-        .on('endIndex', '>', fromIndex)
-        .on('startIndex', '<', fromIndex + TRACK_PAGE_POINT_COUNT),
-    )
-    .select(['startIndex', 'points'])
-    .where('rides.tokenHash', '=', tokenHash)
-    .orderBy('endIndex')
-    .execute();
+  const chunks = await queryChunks(
+    database,
+    tokenHash,
+    fromIndex,
+    fromIndex + TRACK_PAGE_POINT_COUNT,
+  );
   if (chunks.length === 0) await requireTombstone(database, tokenHash);
 
   const offset = fromIndex - (chunks[0]?.startIndex ?? fromIndex);

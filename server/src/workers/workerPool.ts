@@ -7,7 +7,7 @@ import { Piscina } from 'piscina';
  * Lets the main thread, which handles alarms, run ahead of the workers on a saturated host. Only on
  * Linux is the nice value per thread; on macOS it would slow the whole process.
  */
-const NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
+const NICE_INCREMENT = process.platform === 'linux' ? 10 : 0;
 
 /** For a pool under heavy load. Each thread loads its own data, and one core is left for alarms. */
 export const MAX_THREAD_COUNT = Math.min(4, Math.max(1, availableParallelism() - 1));
