@@ -5,9 +5,11 @@ import { colors, spacing, touchTargets } from '../../constants/theme';
 import { BottomPanel, PANEL_OVERLAP } from '../common/BottomPanel';
 import { FocusedStatusBar } from '../common/FocusedStatusBar';
 import { AppMap, type AppMapProps } from './AppMap';
+import { CurrentPositionMap } from './CurrentPositionMap';
 
 interface MapScreenLayoutProps {
-  map: Omit<AppMapProps, 'insets' | 'style'>;
+  map: Omit<AppMapProps, 'insets' | 'style' | 'rider'>;
+  isRiderShown?: boolean;
   /** A row of controls over the map's top edge. */
   toolbar: ReactNode;
   /** Icon buttons in a column at the map's right edge. */
@@ -19,10 +21,18 @@ interface MapScreenLayoutProps {
 }
 
 /** A map above a panel that grows with its content, and scrolls once the map would get too small. */
-export function MapScreenLayout({ map, toolbar, tools, footer, children }: MapScreenLayoutProps) {
+export function MapScreenLayout({
+  map,
+  isRiderShown,
+  toolbar,
+  tools,
+  footer,
+  children,
+}: MapScreenLayoutProps) {
   const [contentHeight, setContentHeight] = useState(0);
   const [visibleHeight, setVisibleHeight] = useState(0);
   const isContentOverflowing = Math.round(contentHeight) > Math.round(visibleHeight);
+  const MapComponent = isRiderShown ? CurrentPositionMap : AppMap;
   const toolbarTop = useSafeAreaInsets().top + spacing.sm;
   const insets = {
     top: toolbarTop + touchTargets.minimum,
@@ -32,7 +42,7 @@ export function MapScreenLayout({ map, toolbar, tools, footer, children }: MapSc
   return (
     <View style={styles.screen}>
       <FocusedStatusBar style="dark" />
-      <AppMap {...map} insets={insets} />
+      <MapComponent {...map} insets={insets} />
       <View style={[styles.controls, { top: toolbarTop }]}>
         <View style={styles.toolbar}>{toolbar}</View>
         <View style={styles.tools}>{tools}</View>

@@ -40,12 +40,12 @@ interface PlanEditorProps {
 export function PlanEditor({ history, dispatch }: PlanEditorProps) {
   const { plan } = history;
   const stable = useAppSelector(selectStable);
-  const rider = useCurrentPosition();
+  const firstFix = useCurrentPosition({ isFirstFixOnly: true });
   const planning = usePlannedRoute(plan);
   const [selection, setSelection] = useState<PointSelection | null>(null);
   const [savedSummaries, setSavedSummaries] = useState(new Map<PlannedRoute, RouteSummary>());
 
-  const defaultStart = stable ?? (rider && { lat: rider.lat, lon: rider.lon });
+  const defaultStart = stable ?? (firstFix && { lat: firstFix.lat, lon: firstFix.lon });
   const route = planning.status === 'loaded' ? planning.route : null;
   const savedSummary = route ? savedSummaries.get(route) : undefined;
   const suggestedName = suggestRouteName(route?.wayTypes ?? {}, plan.mode === 'loop');
@@ -83,10 +83,10 @@ export function PlanEditor({ history, dispatch }: PlanEditorProps) {
         focus: getPlannerFocus(plan, route?.points, defaultStart),
         route: route?.points,
         stable,
-        rider,
         markers: [...(route ? createHazardMarkers(route) : []), ...planMarkers],
         onPress: addPoint,
       }}
+      isRiderShown
       toolbar={
         <PlannerToolbar
           plan={plan}
@@ -125,7 +125,7 @@ export function PlanEditor({ history, dispatch }: PlanEditorProps) {
           onUndo={() => applyAction({ type: 'undo' })}
         />
       ) : (
-        <PlanPrompt plan={plan} stable={stable} riderPosition={rider} onAddPoint={addPoint} />
+        <PlanPrompt plan={plan} stable={stable} onAddPoint={addPoint} />
       )}
       {selection?.purpose === 'options' && (
         <PointSheet

@@ -1,6 +1,7 @@
 import { MAX_WAYPOINT_COUNT, type LatLon } from '@hoofway/core';
 import House from 'lucide-react-native/icons/house';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { isSamePosition } from '../../lib/map/position';
 import type { Plan } from '../../lib/planner/plan';
 import { Button } from '../common/Button';
@@ -10,12 +11,12 @@ import { PanelHeading } from '../map/PanelHeading';
 interface PlanPromptProps {
   plan: Plan;
   stable: LatLon | null;
-  riderPosition: LatLon | null;
   onAddPoint: (point: LatLon) => void;
 }
 
 /** Asks for the point that an incomplete plan lacks. */
-export function PlanPrompt({ plan, stable, riderPosition, onAddPoint }: PlanPromptProps) {
+export function PlanPrompt({ plan, stable, onAddPoint }: PlanPromptProps) {
+  const riderPosition = useCurrentPosition();
   const start = plan.points.at(0);
   if (start) {
     return (

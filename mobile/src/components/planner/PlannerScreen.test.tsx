@@ -283,3 +283,23 @@ describe('offline', () => {
     expect(screen.getByLabelText('Distance: 3.2 km')).toBeOnTheScreen();
   });
 });
+
+describe('position', () => {
+  test('"Where I am" starts the plan at the newest fix', async () => {
+    const app = await renderPlanner();
+    await act(() => app.device.location.emitPosition(A));
+    await act(() => app.device.location.emitPosition(B));
+    await pressButton(app, 'Where I am');
+    await tapMap(app, C);
+    expect(getLastRequestBody(app).start).toEqual(B);
+  });
+
+  test('a fix does not re-render the panel', async () => {
+    const app = await renderPlanner([A, B]);
+    await act(() => app.device.location.emitPosition(A));
+    const getSaveProps = () => screen.getByRole('button', { name: 'Save' }).props;
+    const propsBefore = getSaveProps();
+    await act(() => app.device.location.emitPosition(B));
+    expect(getSaveProps()).toBe(propsBefore);
+  });
+});
