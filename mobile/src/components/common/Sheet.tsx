@@ -37,7 +37,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to present a modal while another is still animating out.
+      animationType="none"
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
