@@ -37,6 +37,15 @@ export const scenes: Scene[] = [
   { name: 'contacts-edit', url: '/contacts', run: ({ phone }) => phone.tap(/^Edit /) },
   { name: 'contacts-delete', url: '/contacts', run: ({ phone }) => phone.tap(/^Delete /) },
   {
+    name: 'contacts-discard',
+    url: '/contacts',
+    async run({ phone }) {
+      await phone.tap('Add contact');
+      await phone.fill('Name', 'Tom');
+      await phone.tap('Close');
+    },
+  },
+  {
     name: 'contacts-invalid',
     url: '/contacts',
     async run({ phone }) {
