@@ -16,6 +16,9 @@ import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { ContactAvatar } from './ContactAvatar';
 
+/** Above this, long surnames and addresses break inside the word on a narrow phone. */
+const UNBROKEN_TEXT_MAX_FONT_SCALE = 1.5;
+
 function describeContactMessages({
   getsAlarm,
   getsLiveLink,
@@ -49,13 +52,19 @@ export function ContactCard({ contact, onEdit, onDelete }: ContactCardProps) {
       <View style={styles.identity}>
         {!hasLargeText && <ContactAvatar name={contact.name} />}
         <View style={styles.fill}>
-          <AppText variant="subheading">{contact.name}</AppText>
+          <AppText variant="subheading" maxFontSizeMultiplier={UNBROKEN_TEXT_MAX_FONT_SCALE}>
+            {contact.name}
+          </AppText>
           <AppText variant="caption" color={contact.isUnsubscribed ? 'caution' : 'accent'}>
             {describeContactMessages(contact)}
           </AppText>
         </View>
       </View>
-      <AppText variant="caption" color="textSecondary">
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={UNBROKEN_TEXT_MAX_FONT_SCALE}
+      >
         {formatPhoneNumber(contact.phoneE164)}
         {'\n'}
         {contact.email}
