@@ -15,7 +15,7 @@ function isBetterStatus(status: DeliveryStatus, other: DeliveryStatus): boolean 
   return STATUSES_BEST_FIRST.indexOf(status) < STATUSES_BEST_FIRST.indexOf(other);
 }
 
-const queryDeliveries = precompileQuery((database, tokenHash: Buffer) =>
+const queryDeliveries = precompileQuery((database, { tokenHash }: { tokenHash: Buffer }) =>
   database
     .selectFrom('deliveries')
     .select(['messageType', 'messageKey', 'contactIds', 'status', 'updatedAt', 'acknowledgedAt'])
@@ -25,7 +25,7 @@ const queryDeliveries = precompileQuery((database, tokenHash: Buffer) =>
 
 /** One entry per message and contact, oldest first. Dropped messages are left out. */
 export async function listDeliveries(database: Database, tokenHash: Buffer): Promise<Delivery[]> {
-  const rows = await queryDeliveries(database, tokenHash);
+  const rows = await queryDeliveries(database, { tokenHash });
 
   const deliveries = new Map<string, Delivery>();
   for (const { messageType, messageKey, acknowledgedAt, ...row } of rows) {

@@ -25,7 +25,7 @@ async function readLatestAlarm(database: Database, tokenHash: Buffer): Promise<L
   };
 }
 
-const queryRide = precompileQuery((database, tokenHash: Buffer) =>
+const queryRide = precompileQuery((database, { tokenHash }: { tokenHash: Buffer }) =>
   database
     .selectFrom('rides')
     .selectAll()
@@ -37,7 +37,7 @@ export async function readLiveRide(
   { database, clock, describeLocation }: ServerContext,
   tokenHash: Buffer,
 ): Promise<LiveResponse> {
-  const ride = (await queryRide(database, tokenHash)).at(0);
+  const ride = (await queryRide(database, { tokenHash })).at(0);
   if (!ride) {
     await requireTombstone(database, tokenHash);
     return { state: 'finished' };

@@ -35,7 +35,7 @@ export function lockShareToken(database: Database, tokenHash: Buffer) {
 }
 
 /** Takes the token's lock and reads the ride in one round trip, which is the common case. */
-const lockExistingRide = precompileQuery((database, tokenHash: Buffer) =>
+const lockExistingRide = precompileQuery((database, { tokenHash }: { tokenHash: Buffer }) =>
   database
     .selectFrom('shareTokens')
     .innerJoin('rides', 'rides.tokenHash', 'shareTokens.tokenHash')
@@ -57,7 +57,7 @@ async function lockOrBindShareToken(
   tokenHash: Buffer,
   deviceHash: Buffer,
 ): Promise<TokenLock> {
-  const ride = (await lockExistingRide(database, tokenHash)).at(0);
+  const ride = (await lockExistingRide(database, { tokenHash })).at(0);
   if (ride) return { deviceHash: ride.deviceHash, ride };
 
   const { numInsertedOrUpdatedRows } = await database

@@ -7,6 +7,26 @@ import { convertToUtc, type RideChanges } from './rideStore';
 
 const TRACK_PAGE_POINT_COUNT = 2_000;
 
+interface BatchUpdate extends RideChanges {
+  tokenHash: Buffer;
+  startIndex: number;
+  endIndex: number;
+  /** JSON; undefined for a batch without new points. */
+  points: string | undefined;
+}
+
+const executeBatchUpdate = precompileQuery((database, values: BatchUpdate) => {
+  const { tokenHash, startIndex, endIndex, points, ...changes } = values;
+  const update = points
+    ? database
+        .with('chunk', () =>
+          database.insertInto('trackChunks').values({ tokenHash, startIndex, endIndex, points }),
+        )
+        .updateTable('rides')
+    : database.updateTable('rides');
+  return update.set({ ...changes, pointCount: endIndex }).where('tokenHash', '=', tokenHash);
+});
+
 /** Appends `points` and applies `changes` in one statement, because this is the busiest write. */
 export async function updateRideWithPoints(
   database: Database,
@@ -14,36 +34,33 @@ export async function updateRideWithPoints(
   points: TrackPoint[],
   changes: RideChanges,
 ): Promise<void> {
-  const endIndex = pointCount + points.length;
-  const insertChunk = database.insertInto('trackChunks').values({
+  await executeBatchUpdate(database, {
+    ...changes,
     tokenHash,
     startIndex: pointCount,
-    endIndex,
-    points: JSON.stringify(points.map(convertToUtc)),
+    endIndex: pointCount + points.length,
+    points: points.length > 0 ? JSON.stringify(points.map(convertToUtc)) : undefined,
   });
-  const update =
-    points.length > 0
-      ? database.with('chunk', () => insertChunk).updateTable('rides')
-      : database.updateTable('rides');
-  await update
-    .set({ ...changes, pointCount: endIndex })
-    .where('tokenHash', '=', tokenHash)
-    .execute();
 }
 
-const queryChunks = precompileQuery(
-  (database, tokenHash: Buffer, fromIndex: number, toIndex: number) =>
-    database
-      .selectFrom('rides')
-      .leftJoin('trackChunks', (join) =>
-        join
-          .onRef('trackChunks.tokenHash', '=', 'rides.tokenHash')
-          .on('endIndex', '>', fromIndex)
-          .on('startIndex', '<', toIndex),
-      )
-      .select(['startIndex', 'points'])
-      .where('rides.tokenHash', '=', tokenHash)
-      .orderBy('endIndex'),
+interface ChunkRange {
+  tokenHash: Buffer;
+  fromIndex: number;
+  toIndex: number;
+}
+
+const queryChunks = precompileQuery((database, { tokenHash, fromIndex, toIndex }: ChunkRange) =>
+  database
+    .selectFrom('rides')
+    .leftJoin('trackChunks', (join) =>
+      join
+        .onRef('trackChunks.tokenHash', '=', 'rides.tokenHash')
+        .on('endIndex', '>', fromIndex)
+        .on('startIndex', '<', toIndex),
+    )
+    .select(['startIndex', 'points'])
+    .where('rides.tokenHash', '=', tokenHash)
+    .orderBy('endIndex'),
 );
 
 export async function readTrackPage(
@@ -51,12 +68,8 @@ export async function readTrackPage(
   tokenHash: Buffer,
   fromIndex: number,
 ): Promise<TrackResponse> {
-  const chunks = await queryChunks(
-    database,
-    tokenHash,
-    fromIndex,
-    fromIndex + TRACK_PAGE_POINT_COUNT,
-  );
+  const toIndex = fromIndex + TRACK_PAGE_POINT_COUNT;
+  const chunks = await queryChunks(database, { tokenHash, fromIndex, toIndex });
   if (chunks.length === 0) await requireTombstone(database, tokenHash);
 
   const offset = fromIndex - (chunks[0]?.startIndex ?? fromIndex);
