@@ -2,6 +2,7 @@ import { getBoundsCenter } from '@hoofway/core';
 import { listRegions, RegionError } from '@hoofway/regions';
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { getRegionDirectory } from '../../packages/regions/src/cli/runCommand';
 import { StartupError } from '../../server/src/startupError';
 import { ensureSampleRegion } from '../sampleRegion/ensureSampleRegion';
@@ -13,6 +14,7 @@ import { buildWatcher } from '../server/watcherBuild';
 export const SERVER_PORT = Number(process.env.PORT ?? 3000);
 export const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
 const INBOX_PORT = Number(process.env.INBOX_PORT ?? 8025);
+const METRO_POLL_INTERVAL_MS = 200;
 
 /** Every imported region, or the sample region if there is none. */
 async function selectRegions() {
@@ -48,6 +50,16 @@ export async function startDevServices(network: Pick<DevServerOptions, 'host' | 
     logLevel: 'warn',
   });
   return { server, regions };
+}
+
+/** Resolves to true once Metro answers, or to false if it exits first. */
+export async function waitUntilMetroAnswers(metro: ChildProcess): Promise<boolean> {
+  while (metro.exitCode === null && metro.signalCode === null) {
+    const response = await fetch(`http://localhost:${METRO_PORT}/status`).catch(() => null);
+    if (response?.ok) return true;
+    await sleep(METRO_POLL_INTERVAL_MS);
+  }
+  return false;
 }
 
 export function printSummary(entries: Record<string, string>) {

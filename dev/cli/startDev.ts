@@ -8,6 +8,7 @@ import {
   runDevCommand,
   startDevServices,
   waitForShutdown,
+  waitUntilMetroAnswers,
 } from './devServices';
 import { spawnExpo } from './expoCommand';
 
@@ -25,14 +26,17 @@ await runDevCommand(async () => {
     // No interactive menu, DevTools download or Bonjour advertising.
     EXPO_UNSTABLE_HEADLESS: '1',
   });
-  printSummary({
-    App: `http://localhost:${METRO_PORT}`,
-    Inbox: server.inboxUrl,
-    API: server.url,
-    Map: regions.description,
-  });
+  const shutdown = waitForShutdown(metro);
+  if (await waitUntilMetroAnswers(metro)) {
+    printSummary({
+      App: `http://localhost:${METRO_PORT}`,
+      Inbox: server.inboxUrl,
+      API: server.url,
+      Map: regions.description,
+    });
+  }
 
-  await waitForShutdown(metro);
+  await shutdown;
   archive?.close();
   await server.close();
 });
