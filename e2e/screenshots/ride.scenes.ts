@@ -59,6 +59,18 @@ export const scenes: Scene[] = [
     await phone.setOnline(false);
     await phone.ride(20);
   }),
+  createScene('ride-gps-lost', async ({ phone }) => {
+    await phone.setPosition(null);
+    await phone.advance(40);
+  }),
+  {
+    name: 'ride-bearing',
+    position: { lat: 53.4, lon: -7.9 },
+    async run({ phone }) {
+      await phone.startRide({ type: 'home' });
+      await phone.stayStationary(5);
+    },
+  },
   createScene('ride-low-battery', ({ phone }) => phone.setBatteryStatus({ levelPct: 12 })),
   createScene('ride-options', async ({ phone }) => {
     await phone.tap(/Ride options/);
@@ -75,6 +87,17 @@ export const scenes: Scene[] = [
   }),
   createScene('alarm-waiting-for-signal', async ({ phone }) => {
     await phone.setOnline(false);
+    await phone.longPress('SOS');
+  }),
+  createScene('alarm-not-sent', async ({ phone }) => {
+    const json = {
+      error: { code: 'no_alarm_recipient', message: 'No contact is reachable.' },
+      deliveries: [],
+    };
+    const headers = { 'access-control-allow-origin': '*' };
+    await phone.page.route('**/alarm', (request) =>
+      request.fulfill({ status: 422, json, headers }),
+    );
     await phone.longPress('SOS');
   }),
   { name: 'alarm-not-delivered', run: raiseAlarm },
