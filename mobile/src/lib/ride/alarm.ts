@@ -1,4 +1,5 @@
 import { SECOND_MS, type AlarmReason } from '@hoofway/core';
+import type { LocalNotification } from '../../types/adapters';
 import { restartInactivityWindow, updateInactivityDeadline } from './inactivity';
 import { changePhase, COUNTDOWN_NOTIFICATION_ID, REMINDER_NOTIFICATION_ID } from './phase';
 import type { Countdown } from './state';
@@ -9,6 +10,21 @@ const VIBRATION_INTERVAL_SEC = 2;
 /** The deadline moves with every sample; rounding it up limits how often it is rescheduled. */
 const NOTIFICATION_STEP_MS = 30 * SECOND_MS;
 
+function emitCountdownNotification(
+  { effects }: Step,
+  details: Pick<LocalNotification, 'body' | 'triggerAtMs' | 'alarmId'>,
+): void {
+  effects.push({
+    type: 'showNotification',
+    notification: {
+      id: COUNTDOWN_NOTIFICATION_ID,
+      category: 'countdown',
+      title: 'Are you OK?',
+      ...details,
+    },
+  });
+}
+
 /** A stationary Android phone may run no JavaScript at the deadline, but shows this notification. */
 function scheduleWakeUpNotification(step: Step, deadlineMs: number): void {
   const { inactivity, timerStartMs } = step.ride;
@@ -16,15 +32,9 @@ function scheduleWakeUpNotification(step: Step, deadlineMs: number): void {
   const triggerAtMs = timerStartMs + stepCount * NOTIFICATION_STEP_MS;
   if (triggerAtMs === inactivity.notificationAtMs) return;
   inactivity.notificationAtMs = triggerAtMs;
-  step.effects.push({
-    type: 'showNotification',
-    notification: {
-      id: COUNTDOWN_NOTIFICATION_ID,
-      category: 'countdown',
-      title: 'Are you OK?',
-      body: "You have not moved for a while. Tap I'm OK, or open Hoofway to send the alarm.",
-      triggerAtMs,
-    },
+  emitCountdownNotification(step, {
+    body: "You have not moved for a while. Tap I'm OK, or open Hoofway to send the alarm.",
+    triggerAtMs,
   });
 }
 
@@ -53,16 +63,7 @@ function startCountdown(step: Step): void {
   emitCountdownSignals(step, countdown);
   const request = `Tap I'm OK, or your contacts get an alarm in ${settings.countdownSec} seconds.`;
   emitSafetySpeech(step, `Are you OK? ${request}`);
-  step.effects.push({
-    type: 'showNotification',
-    notification: {
-      id: COUNTDOWN_NOTIFICATION_ID,
-      category: 'countdown',
-      title: 'Are you OK?',
-      body: request,
-      alarmId,
-    },
-  });
+  emitCountdownNotification(step, { body: request, alarmId });
 }
 
 /** An alarm that ends a countdown keeps its id, which the server may already know. */
