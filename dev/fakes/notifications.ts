@@ -16,7 +16,7 @@ export function createFakeNotifications(getTimeMs: () => number) {
     log,
     getPresented: () => [...notifications.values()].filter(isDue),
     getScheduled: () => [...notifications.values()].filter((each) => !isDue(each)),
-    /** Taps a notification or its action. Resolves when the app has handled it. */
+    /** Delivers one response to a notification. Resolves when the app has handled it. */
     async respond(response: NotificationResponse) {
       await Promise.all([...handlers].map((handler) => handler(response)));
     },

@@ -24,7 +24,7 @@ import { speechAdapter } from './speech';
 import { sqliteAdapter } from './sqlite';
 import { vibrationAdapter } from './vibration';
 
-/** Defines the background location task, so the entry file calls it once, at module scope. */
+/** Defines the background tasks, so the entry file calls it once, at module scope. */
 export function createNativeAdapters(): DeviceAdapters {
   const config = readAppConfig();
   return {

@@ -1,4 +1,6 @@
 import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { createNotificationsAdapter } from './notifications';
 
 jest.mock('expo-notifications', () => ({
@@ -9,11 +11,13 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  registerTaskAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const library = jest.mocked(Notifications);
 const COUNTDOWN = { id: 'id', category: 'countdown', title: 'Title', body: 'Body' } as const;
@@ -118,5 +122,55 @@ describe('notifications adapter', () => {
     library.getLastNotificationResponse.mockReturnValue(createResponse('confirmOk', {}));
     createNotificationsAdapter().subscribeToResponses(handler);
     expect(handler).toHaveBeenCalledWith({ action: 'confirmOk', alarmId: null });
+  });
+});
+
+describe('response task', () => {
+  // As NotificationSerializer.java writes it, without the mapping that listeners get.
+  const TASK_PAYLOAD = {
+    actionIdentifier: 'confirmOk',
+    notification: { request: { content: { dataString: '{"alarmId":"alarm-1"}' } } },
+  };
+
+  function runTask(data) {
+    const [, executeTask] = jest.mocked(TaskManager.defineTask).mock.lastCall;
+    return executeTask({ data });
+  }
+
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+  afterEach(() => jest.restoreAllMocks());
+
+  it('is defined and registered when the adapter is created', () => {
+    createNotificationsAdapter();
+    const [taskName] = jest.mocked(TaskManager.defineTask).mock.lastCall;
+    expect(library.registerTaskAsync).toHaveBeenCalledWith(taskName);
+  });
+
+  it('is not registered on iOS, which would reject it', () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    createNotificationsAdapter();
+    expect(library.registerTaskAsync).not.toHaveBeenCalled();
+  });
+
+  it('reports the action with the alarm id in dataString', async () => {
+    const handler = jest.fn();
+    createNotificationsAdapter().subscribeToResponses(handler);
+    await runTask(TASK_PAYLOAD);
+    expect(handler).toHaveBeenCalledWith({ action: 'confirmOk', alarmId: 'alarm-1' });
+  });
+
+  it('stays pending until the handler settles', async () => {
+    const onTaskEnd = jest.fn();
+    createNotificationsAdapter().subscribeToResponses(() => new Promise(() => {}));
+    void runTask(TASK_PAYLOAD).then(onTaskEnd);
+    await new Promise(setImmediate);
+    expect(onTaskEnd).not.toHaveBeenCalled();
+  });
+
+  it('ignores a payload that is not a response', async () => {
+    const handler = jest.fn();
+    createNotificationsAdapter().subscribeToResponses(handler);
+    await runTask({ notification: null, data: {} });
+    expect(handler).not.toHaveBeenCalled();
   });
 });

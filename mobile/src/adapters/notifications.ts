@@ -1,4 +1,6 @@
 import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 import type {
   LocalNotification,
   NotificationResponse,
@@ -7,6 +9,12 @@ import type {
 
 const CONFIRM_OK_ACTION = 'confirmOk';
 const COUNTDOWN_SOUND = 'countdown_notification.wav';
+const RESPONSE_TASK_NAME = 'notification-response';
+
+type ResponseHandler = (response: NotificationResponse) => Promise<void>;
+
+/** A listener receives `data`; a task receives the same object as JSON in `dataString`. */
+type ResponseContent = Notifications.NotificationContent & { dataString?: string };
 
 /** Channel and category ids are the values of `LocalNotification.category`. */
 function registerCategories() {
@@ -67,7 +75,8 @@ function toRequest(notification: LocalNotification): Notifications.NotificationR
 }
 
 function toResponse(response: Notifications.NotificationResponse): NotificationResponse {
-  const alarmId = response.notification.request.content.data?.alarmId;
+  const content: ResponseContent = response.notification.request.content;
+  const { alarmId } = content.data ?? JSON.parse(content.dataString ?? '{}');
   return {
     action: response.actionIdentifier === CONFIRM_OK_ACTION ? 'confirmOk' : 'open',
     alarmId: typeof alarmId === 'string' ? alarmId : null,
@@ -87,7 +96,25 @@ async function replaceNotification(notification: LocalNotification): Promise<voi
   await Notifications.scheduleNotificationAsync(toRequest(notification));
 }
 
+/**
+ * Android runs this task for an action in the background, and starts the app for it if necessary.
+ * iOS starts the app and calls the listener; its task requires the push background mode.
+ */
+function registerResponseTask(handlers: ReadonlySet<ResponseHandler>): void {
+  TaskManager.defineTask<Notifications.NotificationTaskPayload>(
+    RESPONSE_TASK_NAME,
+    async ({ data }) => {
+      if (!('actionIdentifier' in data)) return;
+      await Promise.all([...handlers].map((handler) => handler(toResponse(data))));
+    },
+  );
+  void Notifications.registerTaskAsync(RESPONSE_TASK_NAME);
+}
+
+/** Call it while the entry file loads: an event for an undefined task unregisters the task. */
 export function createNotificationsAdapter(): NotificationsAdapter {
+  const handlers = new Set<ResponseHandler>();
+  if (Platform.OS === 'android') registerResponseTask(handlers);
   let lastOperation: Promise<unknown> = registerCategories();
   Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
 
@@ -110,7 +137,11 @@ export function createNotificationsAdapter(): NotificationsAdapter {
       const launchResponse = Notifications.getLastNotificationResponse();
       if (launchResponse) handleResponse(launchResponse);
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-      return () => subscription.remove();
+      handlers.add(handler);
+      return () => {
+        handlers.delete(handler);
+        subscription.remove();
+      };
     },
   };
 }

@@ -77,6 +77,10 @@ export interface NotificationsAdapter {
   showNotification(notification: LocalNotification): Promise<void>;
   /** Removes the notification whether it is scheduled or already presented. */
   cancelNotification(id: string): Promise<void>;
+  /**
+   * In Android's background a response is delivered twice, and the app is kept running until
+   * `handler` has settled for one of the two deliveries.
+   */
   subscribeToResponses(handler: (response: NotificationResponse) => Promise<void>): Unsubscribe;
 }
 

@@ -62,7 +62,7 @@ export interface ServerApi {
   sendTestMessage(contact: Contact): Promise<void>;
 }
 
-/** The app without its screens. The entry file creates one, also when only the location task runs. */
+/** The app without its screens. The entry file creates one, also when only a background task runs. */
 export interface Runtime {
   store: AppStore;
   /** Resolves when stored state has been read, or the read has failed. */

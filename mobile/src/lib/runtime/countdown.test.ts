@@ -103,3 +103,49 @@ describe('cancel of a countdown', () => {
     expect(phone.select(selectHasUnconfirmedCancel)).toBe(false);
   });
 });
+
+describe("I'm OK that launches the app in the background", () => {
+  async function killDuringCountdown() {
+    const countdown = await startCountdown();
+    phone.device.appState.setForeground(false);
+    phone.device.killApp();
+    return { ...countdown, response: { action: 'confirmOk', alarmId: countdown.alarmId } as const };
+  }
+
+  it('cancels the countdown on the server, also after its deadline', async () => {
+    const { shareToken, alarmId, response } = await killDuringCountdown();
+    await phone.clock.advance(COUNTDOWN_MS + MINUTE_MS);
+
+    phone.beginRelaunch();
+    await phone.device.notifications.respond(response);
+
+    expect(phone.backend.getRide(shareToken)!.alarmStatusById.get(alarmId)).toBe('cancelled');
+    expect(phone.getMessageTypes()).toEqual(['link']);
+  });
+
+  it('is stored for the next launch when the cancel fails', async () => {
+    const { response } = await killDuringCountdown();
+    phone.backend.setMode('absent');
+
+    phone.beginRelaunch();
+    await phone.device.notifications.respond(response);
+    await phone.relaunch();
+
+    expect(getPhase()).toBe('recording');
+    expect(phone.select(selectHasUnconfirmedCancel)).toBe(true);
+  });
+
+  it('keeps both deliveries of the response pending during the cancel request', async () => {
+    const { response } = await killDuringCountdown();
+    phone.backend.setMode('slow');
+    const onHandled = jest.fn();
+
+    phone.beginRelaunch();
+    void phone.device.notifications.respond(response).then(onHandled);
+    void phone.device.notifications.respond(response).then(onHandled);
+    await phone.clock.advance(3 * SECOND_MS);
+
+    expect(phone.getRequests('/cancel')).toHaveLength(1);
+    expect(onHandled).not.toHaveBeenCalled();
+  });
+});

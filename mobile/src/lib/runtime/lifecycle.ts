@@ -149,8 +149,13 @@ export function startLifecycle(
   }
 
   const handleFixes = (fixes: Fix[]) => driveRide({ type: 'fixes', fixes });
-  const handleNotificationResponse = ({ action, alarmId }: NotificationResponse) =>
-    driveRide(action === 'confirmOk' ? { type: 'confirmOk', alarmId } : { type: 'tick' });
+
+  async function handleNotificationResponse({ action, alarmId }: NotificationResponse) {
+    await driveRide(action === 'confirmOk' ? { type: 'confirmOk', alarmId } : { type: 'tick' });
+    // A tick or the response's other delivery may have started the cancel; neither keeps the
+    // app running.
+    await syncQueues.waitForAlarmRequests();
+  }
 
   const subscriptions = [
     adapters.location.subscribeToTracking(handleFixes),

@@ -28,6 +28,7 @@ const CANCEL_RETRY_INTERVAL_MS = 15 * SECOND_MS;
 export function createAlarmQueue(services: Services) {
   const { adapters, store, persistence, deviceIdStore, ridesApi } = services;
   const schedule = createIntervalSchedule(adapters.clock);
+  const runningRequests = new Set<Promise<unknown>>();
 
   async function handleAlarmError(error: unknown, alarmId: string, upload: RideUpload) {
     const isOpen = selectOutbox(store.getState()).openAlarm?.details.alarmId === alarmId;
@@ -84,7 +85,15 @@ export function createAlarmQueue(services: Services) {
     /** Resolves when the requests that this call started have settled. Never rejects. */
     async sendDueRequests(): Promise<void> {
       const { cancels } = selectOutbox(store.getState());
-      await Promise.all([sendAlarmIfDue(), ...cancels.map(sendCancelIfDue)]);
+      const requests = Promise.all([sendAlarmIfDue(), ...cancels.map(sendCancelIfDue)]);
+      runningRequests.add(requests);
+      await requests;
+      runningRequests.delete(requests);
+    },
+
+    /** Resolves when the running requests have settled, whichever call started them. */
+    async waitForRequests(): Promise<void> {
+      await Promise.all([...runningRequests]);
     },
   };
 }

@@ -38,6 +38,7 @@ export function createSyncQueues(services: Services) {
 
   return {
     makeUploadsDue: uploadQueue.makeAllDue,
+    waitForAlarmRequests: alarmQueue.waitForRequests,
 
     makeAllDue(): void {
       alarmQueue.makeAllDue();
