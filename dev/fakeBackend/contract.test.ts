@@ -67,6 +67,15 @@ const SCENARIOS: Record<string, Step[]> = {
     postPoints(1, 1),
   ],
   'an alarm as the first request': [postAlarm(), postAlarm(), POST_CANCEL, POST_CANCEL],
+  'batches during an alarm': [
+    postAlarm(),
+    postPoints(-1, 1),
+    postPoints(5, 1),
+    postPoints(0, 0, 'finished'),
+    postPoints(0, 0, 'finished'),
+    POST_CANCEL,
+    postPoints(0, 0, 'finished'),
+  ],
   'a cancel before its alarm': [putRide(), POST_CANCEL, postAlarm()],
   'an alarm without recipient': [postAlarm({ contacts: [] })],
   'an alarm after the last batch': [postPoints(-1, 1, 'finished'), postAlarm()],
@@ -113,6 +122,7 @@ async function runSteps(transport: AxiosRequestConfig, shareToken: string, steps
       fieldNames: Object.keys(body).sort(),
       code: body.error?.code,
       lastSyncedIndex: body.lastSyncedIndex,
+      openAlarms: body.openAlarms,
       deliveries: body.deliveries?.map(({ contactId, messageType, alarmId }: Delivery) => ({
         contactId,
         messageType,

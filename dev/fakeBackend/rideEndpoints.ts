@@ -6,6 +6,7 @@ import {
   testMessageRequestSchema,
   type Contact,
   type MessageType,
+  type PointBatchResponse,
 } from '@hoofway/core';
 import { ZodError } from 'zod';
 import type { FakeMessage, FakeRequest, FakeResponse, FakeRide } from './types';
@@ -14,8 +15,8 @@ export function createErrorResponse(status: number, code: string, extra = {}): F
   return { status, body: { error: { code, message: code }, ...extra } };
 }
 
-function hasOpenAlarm(ride: FakeRide): boolean {
-  return [...ride.alarmStatusById.values()].includes('open');
+function listOpenAlarms({ raisedAlarms, alarmStatusById }: FakeRide) {
+  return raisedAlarms.filter(({ alarmId }) => alarmStatusById.get(alarmId) === 'open');
 }
 
 /** The endpoints to which the phone writes, in memory. Messages count as sent at once. */
@@ -62,13 +63,19 @@ export function createRideEndpoints(getTimeMs: () => number) {
     return { status: 200, body: { deliveries: getDeliveries(ride), unsubscribedContactIds } };
   }
 
+  function getBatchResult(ride: FakeRide): PointBatchResponse {
+    const openAlarms = listOpenAlarms(ride);
+    return {
+      lastSyncedIndex: ride.points.length - 1,
+      deliveries: getDeliveries(ride),
+      ...(openAlarms.length > 0 && { openAlarms }),
+    };
+  }
+
   function postPoints(ride: FakeRide, body: unknown): FakeResponse {
     const batch = pointBatchSchema.parse(body);
     const knownCount = ride.points.length - (batch.lastSyncedIndex + 1);
-    if (knownCount < 0) {
-      const state = { lastSyncedIndex: ride.points.length - 1, deliveries: getDeliveries(ride) };
-      return createErrorResponse(409, 'index_gap', state);
-    }
+    if (knownCount < 0) return createErrorResponse(409, 'index_gap', getBatchResult(ride));
     const newPoints = batch.points.slice(knownCount);
     const isHeartbeat = batch.points.length === 0 && batch.state !== 'finished';
     if (!ride.isFinished) {
@@ -78,15 +85,15 @@ export function createRideEndpoints(getTimeMs: () => number) {
     } else if (newPoints.length > 0 || isHeartbeat) {
       return createErrorResponse(409, 'ride_finished');
     }
-    const lastSyncedIndex = ride.points.length - 1;
-    return { status: 200, body: { lastSyncedIndex, deliveries: getDeliveries(ride) } };
+    return { status: 200, body: getBatchResult(ride) };
   }
 
   function postAlarm(ride: FakeRide, body: unknown): FakeResponse {
-    const { alarmId, contacts } = alarmRequestSchema.parse(body);
+    const { alarmId, reason, triggeredAt, contacts } = alarmRequestSchema.parse(body);
     const recipients = contacts.filter(({ getsAlarm }) => getsAlarm);
     if (!ride.alarmStatusById.has(alarmId)) {
       ride.alarmStatusById.set(alarmId, 'open');
+      ride.raisedAlarms.push({ alarmId, reason, triggeredAt });
       sendMessages(ride.shareToken, recipients, 'alarm', alarmId);
     }
     const result = { deliveries: getDeliveries(ride), locationDescription: null };
@@ -107,7 +114,7 @@ export function createRideEndpoints(getTimeMs: () => number) {
   }
 
   function deleteRide(ride: FakeRide): FakeResponse {
-    if (hasOpenAlarm(ride)) return createErrorResponse(409, 'alarm_open');
+    if (listOpenAlarms(ride).length > 0) return createErrorResponse(409, 'alarm_open');
     Object.assign(ride, { isDeleted: true, points: [], lastRideRequest: null, lastBatch: null });
     return { status: 204 };
   }
@@ -137,6 +144,7 @@ export function createRideEndpoints(getTimeMs: () => number) {
       lastRideRequest: null,
       lastBatch: null,
       alarmStatusById: new Map(),
+      raisedAlarms: [],
     };
     rides.set(shareToken, ride);
     return ride;

@@ -1,4 +1,4 @@
-import type { Delivery, PointBatch, RideRequest, TrackPoint } from '@hoofway/core';
+import type { AlarmDetails, Delivery, PointBatch, RideRequest, TrackPoint } from '@hoofway/core';
 
 export interface FakeRequest {
   /** Upper case. */
@@ -31,4 +31,6 @@ export interface FakeRide {
   lastRideRequest: RideRequest | null;
   lastBatch: PointBatch | null;
   alarmStatusById: Map<string, 'open' | 'cancelled'>;
+  /** Oldest first, including cancelled ones. */
+  raisedAlarms: AlarmDetails[];
 }

@@ -215,3 +215,36 @@ describe('unsubscription', () => {
     expect((await unsubscribeRecipient(server.url, message)).status).toBe(404);
   });
 });
+
+describe('openAlarms of a batch response', () => {
+  const ALARM = { alarmId: 'alarm-1', reason: 'manual', triggeredAt: '2025-05-01T09:30:00.000Z' };
+
+  it('names an open alarm, also one without a recipient', async () => {
+    const ride = server.createRide({ contacts: [] });
+    await ride.raiseAlarm(ALARM);
+    expect((await ride.postBatch()).body.openAlarms).toEqual([ALARM]);
+  });
+
+  it('names the alarm in the answer to a repeated last batch', async () => {
+    const ride = server.createRide();
+    await ride.raiseAlarm(ALARM);
+    await ride.postBatch({ state: 'finished' });
+    expect((await ride.postBatch({ state: 'finished' })).body.openAlarms).toEqual([ALARM]);
+  });
+
+  it('leaves out countdowns and cancelled alarms', async () => {
+    const ride = server.createRide();
+    await ride.raiseAlarm(ALARM);
+    await ride.raiseAlarm({ alarmId: 'alarm-2' });
+    await ride.cancelAlarm('alarm-2');
+    const { body } = await ride.postBatch({ countdown: { alarmId: 'alarm-3', remainingSec: 60 } });
+    expect(body.openAlarms).toEqual([ALARM]);
+  });
+
+  it('is absent when no alarm is open', async () => {
+    const ride = server.createRide();
+    await ride.raiseAlarm(ALARM);
+    await ride.cancelAlarm();
+    expect((await ride.postBatch()).body).not.toHaveProperty('openAlarms');
+  });
+});

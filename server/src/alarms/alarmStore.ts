@@ -1,4 +1,10 @@
-import { MINUTE_MS, type PointBatch, SECOND_MS } from '@hoofway/core';
+import {
+  type AlarmDetails,
+  type AlarmReason,
+  MINUTE_MS,
+  type PointBatch,
+  SECOND_MS,
+} from '@hoofway/core';
 import { expressionBuilder } from 'kysely';
 import type { Database } from '../database/database';
 import type { AlarmRow, Tables } from '../database/schema';
@@ -14,6 +20,27 @@ export function selectAlarmsOfRide() {
   return expressionBuilder<Tables, 'rides'>()
     .selectFrom('alarms')
     .whereRef('alarms.tokenHash', '=', 'rides.tokenHash');
+}
+
+/** A subquery for use in a query on `rides`. */
+export function selectOpenAlarmsOfRide() {
+  return selectAlarmsOfRide().where('alarms.state', '=', 'open');
+}
+
+/** Oldest first. */
+export async function listOpenAlarms({
+  database,
+  tokenHash,
+}: RideContext): Promise<AlarmDetails[]> {
+  const alarms = await database
+    .selectFrom('alarms')
+    .select(['alarmId', 'reason', 'triggeredAt'])
+    .where('tokenHash', '=', tokenHash)
+    .where('state', '=', 'open')
+    .orderBy('raisedAt')
+    .$narrowType<{ reason: AlarmReason; triggeredAt: Date }>()
+    .execute();
+  return alarms.map((alarm) => ({ ...alarm, triggeredAt: alarm.triggeredAt.toISOString() }));
 }
 
 export function findAlarm({ database, tokenHash }: RideContext, alarmId: string) {

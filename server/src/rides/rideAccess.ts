@@ -1,5 +1,6 @@
 import { tokenSchema } from '@hoofway/core';
 import { z } from 'zod';
+import { selectOpenAlarmsOfRide } from '../alarms/alarmStore';
 import { runTransaction, type ServerContext, type TransactionContext } from '../context';
 import type { Database } from '../database/database';
 import { precompileQuery } from '../database/precompileQuery';
@@ -22,6 +23,8 @@ export interface RideContext extends TransactionContext {
   deviceHash: Buffer;
   /** The ride as it was when the lock was taken, if it existed. */
   storedRide: Ride | undefined;
+  /** May miss an alarm that was committed while this request waited for the lock. */
+  hasOpenAlarm: boolean;
 }
 
 /** Every change to a ride, its alarms or its track takes this lock first. */
@@ -40,6 +43,7 @@ const lockExistingRide = precompileQuery((database, { tokenHash }: { tokenHash: 
     .selectFrom('shareTokens')
     .innerJoin('rides', 'rides.tokenHash', 'shareTokens.tokenHash')
     .selectAll('rides')
+    .select(({ exists }) => exists(selectOpenAlarmsOfRide()).$castTo<boolean>().as('hasOpenAlarm'))
     .where('shareTokens.tokenHash', '=', tokenHash)
     .forNoKeyUpdate(),
 );
@@ -48,6 +52,7 @@ interface TokenLock {
   deviceHash: Buffer;
   purgedAt?: Date | null;
   ride?: Ride;
+  hasOpenAlarm?: boolean;
   isNewToken?: boolean;
 }
 
@@ -57,8 +62,11 @@ async function lockOrBindShareToken(
   tokenHash: Buffer,
   deviceHash: Buffer,
 ): Promise<TokenLock> {
-  const ride = (await lockExistingRide(database, { tokenHash })).at(0);
-  if (ride) return { deviceHash: ride.deviceHash, ride };
+  const row = (await lockExistingRide(database, { tokenHash })).at(0);
+  if (row) {
+    const { hasOpenAlarm, ...ride } = row;
+    return { deviceHash: ride.deviceHash, ride, hasOpenAlarm };
+  }
 
   const { numInsertedOrUpdatedRows } = await database
     .insertInto('shareTokens')
@@ -91,8 +99,15 @@ export function createRideWriter(context: ServerContext, quotaGroup: QuotaGroup)
       }
       if (lock.purgedAt) throw new HttpError(410, 'ride_deleted', 'The ride has been purged.');
 
-      const storedRide = lock.ride;
-      const result = await work({ ...transaction, token, tokenHash, deviceHash, storedRide });
+      const { ride: storedRide, hasOpenAlarm = false } = lock;
+      const result = await work({
+        ...transaction,
+        token,
+        tokenHash,
+        deviceHash,
+        storedRide,
+        hasOpenAlarm,
+      });
       // Last, because a counter stays locked until the commit and many riders share an IP.
       if (lock.isNewToken) {
         await enforceQuota(transaction, `${quotaGroup}PerDevice`, deviceHash);

@@ -1,5 +1,5 @@
 import type { PointBatch, PointBatchResponse, TrackPoint } from '@hoofway/core';
-import { hasAlarmInState, recordCountdown } from '../alarms/alarmStore';
+import { hasAlarmInState, listOpenAlarms, recordCountdown } from '../alarms/alarmStore';
 import type { Ride } from '../database/schema';
 import { HttpError } from '../http/httpError';
 import { listDeliveries } from '../outbox/listDeliveries';
@@ -95,9 +95,11 @@ export async function storeBatch(context: RideContext, batch: PointBatch): Promi
   const pointCount = isFinished
     ? ride.pointCount
     : await applyBatch(context, ride, batch, hasIndexGap);
+  const openAlarms = context.hasOpenAlarm ? await listOpenAlarms(context) : [];
   return {
     hasIndexGap,
     lastSyncedIndex: pointCount - 1,
     deliveries: await listDeliveries(context.database, ride.tokenHash),
+    ...(openAlarms.length > 0 && { openAlarms }),
   };
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@hoofway/core';
 import { expressionBuilder } from 'kysely';
-import { selectAlarmsOfRide } from '../alarms/alarmStore';
+import { selectAlarmsOfRide, selectOpenAlarmsOfRide } from '../alarms/alarmStore';
 import { raiseAlarm } from '../alarms/raiseAlarm';
 import type { TransactionContext } from '../context';
 import type { Ride, Tables } from '../database/schema';
@@ -17,7 +17,7 @@ const where = expressionBuilder<Tables, 'rides'>();
 const { and, exists, not } = where;
 
 const isWatched = and([where('alarmEnabled', '=', true), where('endedAt', 'is', null)]);
-const hasOpenAlarm = exists(selectAlarmsOfRide().where('alarms.state', '=', 'open'));
+const hasOpenAlarm = exists(selectOpenAlarmsOfRide());
 const hasCountdown = exists(selectAlarmsOfRide().where('alarms.state', '=', 'countdown'));
 const acceptsNotice = and([isWatched, not(hasOpenAlarm), not(hasCountdown)]);
 

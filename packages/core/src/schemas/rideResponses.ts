@@ -1,6 +1,6 @@
 import type { LatLon } from '../geometry/sphere';
 import type { Units } from '../units';
-import type { AlarmReason, RideState, TrackPoint } from './rides';
+import type { AlarmReason, AlarmRequest, RideState, TrackPoint } from './rides';
 
 export type MessageType =
   'link' | 'alarm' | 'cancel' | 'signalLost' | 'signalRestored' | 'lateReturn' | 'test';
@@ -35,8 +35,12 @@ export interface AlarmResponse extends DeliveriesResponse {
   locationDescription: string | null;
 }
 
+export type AlarmDetails = Pick<AlarmRequest, 'alarmId' | 'reason' | 'triggeredAt'>;
+
 export interface PointBatchResponse extends DeliveriesResponse {
   lastSyncedIndex: number;
+  /** Oldest first; absent when the ride has no open alarm. */
+  openAlarms?: AlarmDetails[];
 }
 
 export interface LiveAlarm {
