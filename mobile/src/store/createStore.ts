@@ -22,6 +22,7 @@ import {
 } from './reconcilers';
 import { recordingSlice } from './recordingSlice';
 import { routesSlice } from './routesSlice';
+import { serverAlarmsSlice } from './serverAlarmsSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
@@ -57,6 +58,7 @@ export function createStore(storage: KeyValueStorage) {
     history: persistKey('history', makeResettable(historySlice.reducer), mergeSummaries),
     ride: persistKey('ride', rideReducer, mergeRideKey),
     device: deviceSlice.reducer,
+    serverAlarms: serverAlarmsSlice.reducer,
     session: sessionSlice.reducer,
   });
 

@@ -1,11 +1,14 @@
-import type { AlarmRequest, Delivery, RideRequest } from '@hoofway/core';
+import type { AlarmDetails, Delivery, RideRequest } from '@hoofway/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RideSummary } from '../types/models';
 
 /** The part of a ride request that is copied from the profile, the contacts and the settings. */
 export type RideDetails = Omit<RideRequest, 'endedAt' | 'expectedReturnInSec' | 'routePoints'>;
 
-/** What the server knows of one ride. Exists from Start until the server has the last batch. */
+/**
+ * What the server knows of one ride. Exists from Start until the server has the last batch and
+ * every alarm is cancelled.
+ */
 export interface RideUpload {
   rideId: string;
   shareToken: string;
@@ -23,8 +26,6 @@ export interface RideUpload {
   /** Set at End, in the same write that clears the active ride. */
   summary: RideSummary | null;
 }
-
-export type AlarmDetails = Pick<AlarmRequest, 'alarmId' | 'reason' | 'triggeredAt'>;
 
 /** The active ride's alarm, from when it is raised until it is cancelled. */
 export interface OpenAlarm {
@@ -127,6 +128,10 @@ export const outboxSlice = createSlice({
       const isAlarmDisclosed = upload.disclosedAlarmId === alarmId;
       state.cancels.push({ alarmId, shareToken: upload.shareToken, isAlarmDisclosed });
     },
+    /** For an alarm that only the server holds. Its ride may no longer have an upload. */
+    queueOrphanCancel(state, { payload }: PayloadAction<Omit<QueuedCancel, 'isAlarmDisclosed'>>) {
+      state.cancels.push({ ...payload, isAlarmDisclosed: true });
+    },
     removeCancel(state, { payload }: PayloadAction<string>) {
       state.cancels = state.cancels.filter(({ alarmId }) => alarmId !== payload);
     },
@@ -154,6 +159,7 @@ export const {
   queueAlarm,
   setAlarmResult,
   queueCancel,
+  queueOrphanCancel,
   removeCancel,
   queuePurges,
   removePurge,

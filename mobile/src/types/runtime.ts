@@ -30,6 +30,7 @@ export interface RideCommands {
   navigateHome(): Promise<void>;
   confirmOk(): Promise<void>;
   raiseManualAlarm(): Promise<void>;
+  /** Cancels the active ride's alarm and every orphaned one. Needs no active ride. */
   cancelAlarm(): Promise<void>;
   setExpectedReturn(expectedReturnAtMs: number | null): Promise<void>;
 }

@@ -8,12 +8,18 @@ import { formatContactNames } from '../../lib/contacts/contactNames';
 import { getBlockingIssue, getReadinessWarnings } from '../../lib/readiness/rideReadiness';
 import { selectAlarmContacts, selectContacts } from '../../store/contactsSlice';
 import { selectIsOnline, selectPermissions, selectStorageStatus } from '../../store/deviceSlice';
+import { selectHasUnconfirmedCancel } from '../../store/rideSelectors';
+import { selectHasOrphanedAlarm } from '../../store/serverAlarmsSlice';
+import { OrphanedAlarmBanner } from '../alarm/OrphanedAlarmBanner';
+import { UnconfirmedCancelBanner } from '../alarm/UnconfirmedCancelBanner';
 import { Banner } from '../common/Banner';
 import { ReadinessBanner } from '../startRide/ReadinessBanner';
 import { StorageFailureBanner } from '../storage/StorageFailureBanner';
 
 /** The most serious thing to fix before a ride. One at a time, so that the map stays visible. */
 export function HomeBanner({ position }: { position: LatLon | null }) {
+  const hasOrphanedAlarm = useAppSelector(selectHasOrphanedAlarm);
+  const hasUnconfirmedCancel = useAppSelector(selectHasUnconfirmedCancel);
   const storageStatus = useAppSelector(selectStorageStatus);
   const permissions = useAppSelector(selectPermissions);
   const contacts = useAppSelector(selectContacts);
@@ -21,6 +27,8 @@ export function HomeBanner({ position }: { position: LatLon | null }) {
   const isOnline = useAppSelector(selectIsOnline);
   const isOutsideCoverage = useIsOutsideCoverage(position);
 
+  if (hasOrphanedAlarm) return <OrphanedAlarmBanner />;
+  if (hasUnconfirmedCancel) return <UnconfirmedCancelBanner />;
   if (storageStatus !== 'ok') return <StorageFailureBanner />;
 
   const blockingIssue = getBlockingIssue(permissions);

@@ -8,6 +8,9 @@ import { getBlockingIssue, isBatteryLow } from '../../lib/readiness/rideReadines
 import { getRideView } from '../../lib/ride/rideView';
 import { selectBattery, selectPermissions, selectStorageStatus } from '../../store/deviceSlice';
 import { selectHasUnconfirmedCancel, selectSyncStatus } from '../../store/rideSelectors';
+import { selectHasOrphanedAlarm } from '../../store/serverAlarmsSlice';
+import { OrphanedAlarmBanner } from '../alarm/OrphanedAlarmBanner';
+import { UnconfirmedCancelBanner } from '../alarm/UnconfirmedCancelBanner';
 import { Banner } from '../common/Banner';
 import { ReadinessBanner } from '../startRide/ReadinessBanner';
 import { StorageFailureBanner } from '../storage/StorageFailureBanner';
@@ -20,6 +23,7 @@ function roundCoordinate(degrees: number): number {
 
 /** The one thing that the rider most needs to know besides the next turn. */
 export function RideNotice() {
+  const hasOrphanedAlarm = useAppSelector(selectHasOrphanedAlarm);
   const hasUnconfirmedCancel = useAppSelector(selectHasUnconfirmedCancel);
   const storageStatus = useAppSelector(selectStorageStatus);
   const blockingIssue = getBlockingIssue(useAppSelector(selectPermissions));
@@ -36,16 +40,8 @@ export function RideNotice() {
     ),
   );
 
-  if (hasUnconfirmedCancel) {
-    return (
-      <Banner
-        isCompact
-        tone="caution"
-        icon={CloudOff}
-        message="Your contacts don't know yet that you're OK. We keep trying."
-      />
-    );
-  }
+  if (hasOrphanedAlarm) return <OrphanedAlarmBanner />;
+  if (hasUnconfirmedCancel) return <UnconfirmedCancelBanner />;
   if (blockingIssue) return <ReadinessBanner issue={blockingIssue} isCompact />;
   if (storageStatus !== 'ok') return <StorageFailureBanner />;
   if (isBatteryLow(battery)) {

@@ -2,7 +2,7 @@ import { SECOND_MS, type AlarmReason } from '@hoofway/core';
 import type { LocalNotification } from '../../types/adapters';
 import { restartInactivityWindow, updateInactivityDeadline } from './inactivity';
 import { changePhase, COUNTDOWN_NOTIFICATION_ID, REMINDER_NOTIFICATION_ID } from './phase';
-import type { Countdown } from './state';
+import type { Alarm, Countdown } from './state';
 import { emitSafetySpeech, type Step } from './step';
 
 const TONE_RAMP_SEC = 10;
@@ -66,15 +66,12 @@ function startCountdown(step: Step): void {
   emitCountdownNotification(step, { body: request, alarmId });
 }
 
-/** An alarm that ends a countdown keeps its id, which the server may already know. */
-export function raiseAlarm(step: Step, reason: AlarmReason): void {
-  const { ride, context, effects } = step;
-  const alarmId = ride.countdown?.alarmId ?? context.createAlarmId();
-  const alarm = { alarmId, reason, triggeredAtMs: context.nowMs };
+function enterAlarmPhase(step: Step, alarm: Alarm, announcement: string): void {
+  const { ride, effects } = step;
   effects.push({ type: 'sendAlarm', alarm, fix: ride.position.latestFix });
   changePhase(step, 'alarm');
   ride.alarm = alarm;
-  emitSafetySpeech(step, 'Sending the alarm to your contacts.');
+  emitSafetySpeech(step, announcement);
   effects.push({
     type: 'showNotification',
     notification: {
@@ -84,6 +81,21 @@ export function raiseAlarm(step: Step, reason: AlarmReason): void {
       body: 'Open Hoofway to see who has been reached, or to cancel the alarm.',
     },
   });
+}
+
+/** An alarm that ends a countdown keeps its id, which the server may already know. */
+export function raiseAlarm(step: Step, reason: AlarmReason): void {
+  const { ride, context } = step;
+  const alarmId = ride.countdown?.alarmId ?? context.createAlarmId();
+  const alarm = { alarmId, reason, triggeredAtMs: context.nowMs };
+  enterAlarmPhase(step, alarm, 'Sending the alarm to your contacts.');
+}
+
+/** Leaves another countdown or alarm in place, because its id still needs an alarm or a cancel. */
+export function restoreAlarm(step: Step, alarm: Alarm): void {
+  const { countdown, alarm: currentAlarm } = step.ride;
+  if (currentAlarm || (countdown && countdown.alarmId !== alarm.alarmId)) return;
+  enterAlarmPhase(step, alarm, 'Your alarm is still on.');
 }
 
 export function cancelAlarm(step: Step, alarmId: string): void {

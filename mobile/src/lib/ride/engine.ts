@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@hoofway/core';
 import type { Fix, RouteDetails } from '../../types/models';
-import { cancelAlarm, checkAlarmDeadlines, confirmOk, raiseAlarm } from './alarm';
+import { cancelAlarm, checkAlarmDeadlines, confirmOk, raiseAlarm, restoreAlarm } from './alarm';
 import { advanceClock } from './clock';
 import type { RideContext, RideEvent, RideTransition } from './events';
 import {
@@ -79,6 +79,8 @@ function handleEvent(step: Step, event: RideEvent, sincePreviousEventMs: number)
     case 'raiseManualAlarm':
       if (!alarm) raiseAlarm(step, 'manual');
       return;
+    case 'restoreAlarm':
+      return restoreAlarm(step, event.alarm);
     case 'cancelAlarm':
       if (alarm) cancelAlarm(step, alarm.alarmId);
       return;

@@ -18,6 +18,8 @@ export type RideEvent =
   /** `alarmId` is that of the notification, or null from the screen and the wake-up notification. */
   | { type: 'confirmOk'; alarmId: string | null }
   | { type: 'raiseManualAlarm' }
+  /** An alarm that the server holds and the stored state lacks. */
+  | { type: 'restoreAlarm'; alarm: Alarm }
   | { type: 'cancelAlarm' }
   | { type: 'routeFound'; requestId: number; route: PlannedRoute }
   /** `track` holds every point of this ride, or none if they cannot be read. */

@@ -15,7 +15,9 @@ import {
   selectActiveRideId,
   selectPendingSummaries,
 } from '../../store/rideSelectors';
+import { selectReportedAlarms } from '../../store/serverAlarmsSlice';
 import { setResumePromptPending, setSyncStatus } from '../../store/sessionSlice';
+import { subscribeToChanges } from '../../store/subscribeToChanges';
 import type { NotificationResponse } from '../../types/adapters';
 import type { Fix } from '../../types/models';
 import type { RideEvent } from '../ride/events';
@@ -163,6 +165,7 @@ export function startLifecycle(
     adapters.clock.startInterval(handleTick, SECOND_MS),
     adapters.appState.subscribe(handleAppState),
     adapters.network.subscribe(handleNetworkState),
+    subscribeToChanges(store, [selectReportedAlarms], controller.restoreOrphanedAlarm),
     sensors.stopMotion,
   ];
 

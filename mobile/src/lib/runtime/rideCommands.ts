@@ -1,13 +1,15 @@
 import type { LatLon } from '@hoofway/core';
-import { addUpload, reviseUpload } from '../../store/outboxSlice';
+import { addUpload, queueOrphanCancel, reviseUpload } from '../../store/outboxSlice';
 import { selectStable } from '../../store/profileSlice';
 import { setRideIdentity } from '../../store/recordingSlice';
 import { selectActiveRide, selectActiveRideId } from '../../store/rideSelectors';
+import { selectOrphanedAlarms } from '../../store/serverAlarmsSlice';
 import { setResumePromptPending } from '../../store/sessionSlice';
 import type { RideCommands } from '../../types/runtime';
 import type { RideEvent } from '../ride/events';
 import { createToken } from '../storage/token';
 import { getRideDetails } from '../sync/requests';
+import { ORPHANED_ALARM_NOTIFICATION_ID } from '../sync/responses';
 import type { SyncQueues } from '../sync/syncQueues';
 import type { Lifecycle } from './lifecycle';
 import type { RideController } from './rideController';
@@ -96,11 +98,20 @@ export function createRideCommands(
       void syncQueues.sendDueRequests();
     },
 
+    // Contacts are told of a cancel only when no other alarm of the ride is open.
+    async cancelAlarm() {
+      for (const { alarmId, shareToken } of selectOrphanedAlarms(store.getState())) {
+        store.dispatch(queueOrphanCancel({ alarmId, shareToken }));
+      }
+      signals.cancelNotification(ORPHANED_ALARM_NOTIFICATION_ID);
+      await sendCommand({ type: 'cancelAlarm' });
+      await rideStorage.saveChanges();
+    },
+
     pauseRide: () => sendCommand({ type: 'pause' }),
     resumeRide: () => sendCommand({ type: 'resume' }),
     navigateHome: async () => sendCommand({ type: 'navigateHome', stable: getStable() }),
     confirmOk: () => sendCommand({ type: 'confirmOk', alarmId: null }),
     raiseManualAlarm: () => sendCommand({ type: 'raiseManualAlarm' }),
-    cancelAlarm: () => sendCommand({ type: 'cancelAlarm' }),
   };
 }

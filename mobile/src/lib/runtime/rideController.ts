@@ -6,6 +6,7 @@ import {
   selectActiveUpload,
   selectRideIdentity,
 } from '../../store/rideSelectors';
+import { selectOrphanedAlarms } from '../../store/serverAlarmsSlice';
 import { setActiveRoute } from '../../store/sessionSlice';
 import { selectSettings } from '../../store/settingsSlice';
 import type { RideSummary, RouteDetails } from '../../types/models';
@@ -135,6 +136,17 @@ export function createRideController(services: Services, syncQueues: SyncQueues)
 
   return {
     handleEvent,
+
+    /** Returns the active ride to the alarm phase if only the server holds its alarm. */
+    restoreOrphanedAlarm(): void {
+      const state = store.getState();
+      const shareToken = selectActiveUpload(state)?.shareToken;
+      const orphan = selectOrphanedAlarms(state).find((alarm) => alarm.shareToken === shareToken);
+      if (!orphan) return;
+      const { alarmId, reason, triggeredAt } = orphan;
+      const alarm = { alarmId, reason, triggeredAtMs: Date.parse(triggeredAt) };
+      handleEvent({ type: 'restoreAlarm', alarm });
+    },
 
     /** The ride's identity and upload must be in the store. */
     startEngine(

@@ -1,4 +1,4 @@
-import type { Delivery } from '@hoofway/core';
+import type { AlarmDetails, Delivery } from '@hoofway/core';
 import { ApiError } from '../../api/apiError';
 import { markAddressUnsubscribed, selectContacts } from '../../store/contactsSlice';
 import { selectAreaStatus } from '../../store/deviceSlice';
@@ -8,8 +8,10 @@ import {
   setUploadProgress,
   type RideUpload,
 } from '../../store/outboxSlice';
+import { selectOrphanedAlarms, setReportedAlarms } from '../../store/serverAlarmsSlice';
 import type { Services } from '../runtime/services';
 
+export const ORPHANED_ALARM_NOTIFICATION_ID = 'orphanedAlarm';
 const DEAD_TOKEN_CODES = ['ride_finished', 'ride_deleted', 'forbidden'];
 
 /** True if the server accepts no write under this share token from the current device id. */
@@ -80,4 +82,25 @@ export function recordResponse(services: Services, upload: RideUpload, received:
     }),
   );
   for (const delivery of changes) reportDelivery(services, upload, delivery);
+}
+
+/** Returns true if `upload` has an orphaned alarm. The rider is notified once if its ride has ended. */
+export function recordOpenAlarms(
+  { store, signals }: Services,
+  { rideId, shareToken, summary, disclosedAlarmId }: RideUpload,
+  alarms: AlarmDetails[],
+): boolean {
+  store.dispatch(setReportedAlarms({ shareToken, alarms }));
+  const orphan = selectOrphanedAlarms(store.getState()).find(
+    (alarm) => alarm.shareToken === shareToken,
+  );
+  if (orphan && summary && orphan.alarmId !== disclosedAlarmId) {
+    store.dispatch(setUploadProgress({ rideId, disclosedAlarmId: orphan.alarmId }));
+    signals.showReminder({
+      id: ORPHANED_ALARM_NOTIFICATION_ID,
+      title: 'Your alarm is still on',
+      body: 'Your contacts think that you need help. If you are OK, open Hoofway and cancel it.',
+    });
+  }
+  return orphan !== undefined;
 }

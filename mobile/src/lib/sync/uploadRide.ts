@@ -17,6 +17,7 @@ import {
   isTokenLost,
   isTokenRejected,
   markUnsubscribed,
+  recordOpenAlarms,
   recordResponse,
 } from './responses';
 
@@ -75,7 +76,9 @@ async function sendBatch(
     if (!findCurrentUpload(services, upload)) return false;
     markCountdownDisclosed(services, rideId, batch);
     recordResponse(services, upload, response.deliveries);
-    if (batch.state === 'finished') {
+    const hasOrphanedAlarm = recordOpenAlarms(services, upload, response.openAlarms ?? []);
+    // While the upload stays, the last batch is repeated, and a later launch learns of the alarm.
+    if (batch.state === 'finished' && !hasOrphanedAlarm) {
       store.dispatch(removeUpload(rideId));
       return false;
     }

@@ -1,0 +1,61 @@
+import { act, screen } from '@testing-library/react-native';
+import { renderRide } from '../../testing/renderRide';
+import { getHeading, longPressButton, pressButton } from '../../testing/userActions';
+
+/** The server holds an alarm that the phone could not store. */
+async function renderUnstoredAlarm() {
+  const app = await renderRide();
+  const removeFault = app.device.disk.failWrites();
+  await longPressButton(app, 'SOS');
+  await app.advanceClock();
+  app.device.killApp();
+  removeFault();
+  return app;
+}
+
+async function renderEndedRide() {
+  const app = await renderUnstoredAlarm();
+  app.backend.setMode('absent');
+  await app.relaunch();
+  await act(() => app.runtime.ride.endRide());
+  app.backend.setMode('online');
+  await app.relaunch();
+  return app;
+}
+
+const getLastMessageType = (app) => app.backend.messages.at(-1).messageType;
+
+test('the alarm of the active ride replaces the Resume prompt', async () => {
+  const app = await renderUnstoredAlarm();
+  await app.relaunch();
+  expect(getHeading('Alarm sent')).toBeOnTheScreen();
+});
+
+test('Home cancels the alarm of an ended ride after a confirmation', async () => {
+  const app = await renderEndedRide();
+  await pressButton(app, 'Cancel alarm');
+  await pressButton(app, "I'm OK, cancel alarm");
+  expect(getLastMessageType(app)).toBe('cancel');
+  expect(screen.queryByText(/is still on/)).toBeNull();
+});
+
+test('the rider can keep the alarm on', async () => {
+  const app = await renderEndedRide();
+  await pressButton(app, 'Cancel alarm');
+  await pressButton(app, 'Keep alarm on');
+  expect(getLastMessageType(app)).toBe('alarm');
+});
+
+test('Home says when the cancel has not reached the server', async () => {
+  const app = await renderEndedRide();
+  app.backend.setMode('absent');
+  await pressButton(app, 'Cancel alarm');
+  await pressButton(app, "I'm OK, cancel alarm");
+  expect(screen.getByRole('alert')).toHaveTextContent(/don't know yet that you're OK/);
+});
+
+test('the next ride shows the alarm of the ended one', async () => {
+  const app = await renderEndedRide();
+  await pressButton(app, 'Start ride');
+  expect(screen.getByText(/is still on/)).toBeOnTheScreen();
+});
