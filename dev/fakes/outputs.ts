@@ -1,4 +1,8 @@
-import type { DeviceAdapters, VibrationCue } from '../../mobile/src/types/adapters';
+import type {
+  DeviceAdapters,
+  SystemSettingsPage,
+  VibrationCue,
+} from '../../mobile/src/types/adapters';
 import type { AppProcess } from './appProcess';
 
 type Output =
@@ -9,7 +13,7 @@ type Output =
   | { type: 'shareFile'; name: string; mimeType: string; text: string }
   | { type: 'sms'; phoneNumbers: string[]; message: string }
   | { type: 'openUrl'; url: string }
-  | { type: 'openSystemSettings' };
+  | { type: 'openSystemSettings'; page: SystemSettingsPage };
 
 export type OutputEntry = Output & { timeMs: number };
 
@@ -23,6 +27,7 @@ export function createFakeOutputs(getTimeMs: () => number) {
   const log: OutputEntry[] = [];
   const wakeLocks = new Set<object>();
   let isSpeechFailing = false;
+  let isSharingFailing = false;
   let isTonePlaying = false;
 
   function getEntries<Type extends Output['type']>(type: Type) {
@@ -63,13 +68,16 @@ export function createFakeOutputs(getTimeMs: () => number) {
       },
       keepAwake: { activate: () => process.addSubscription(wakeLocks, {}) },
       sharing: {
-        shareText: (message) => recordAsync({ type: 'shareText', message }),
+        async shareText(message) {
+          if (isSharingFailing) throw new Error('The share sheet is unavailable.');
+          await recordAsync({ type: 'shareText', message });
+        },
         shareFile: (file) => recordAsync({ type: 'shareFile', ...file }),
         composeSms: (phoneNumbers, message) => recordAsync({ type: 'sms', phoneNumbers, message }),
       },
       linking: {
         openUrl: (url) => recordAsync({ type: 'openUrl', url }),
-        openSystemSettings: () => recordAsync({ type: 'openSystemSettings' }),
+        openSystemSettings: (page) => recordAsync({ type: 'openSystemSettings', page }),
       },
     };
   }
@@ -84,6 +92,9 @@ export function createFakeOutputs(getTimeMs: () => number) {
     isScreenKeptAwake: () => wakeLocks.size > 0,
     setSpeechFailing(isFailing: boolean) {
       isSpeechFailing = isFailing;
+    },
+    setSharingFailing(isFailing: boolean) {
+      isSharingFailing = isFailing;
     },
     createAdapters,
   };

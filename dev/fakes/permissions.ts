@@ -13,6 +13,7 @@ export const GRANTED_PERMISSIONS: Permissions = {
   motion: 'granted',
   isLocationPrecise: true,
   isLocationServiceEnabled: true,
+  canScheduleExactAlarms: true,
 };
 
 /** The permissions of a fresh install. */

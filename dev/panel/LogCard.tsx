@@ -29,7 +29,7 @@ function describeEntry(entry: OutputEntry): [label: string, text: string] {
     case 'openUrl':
       return ['Open', entry.url];
     case 'openSystemSettings':
-      return ['Open', 'System settings'];
+      return ['Open', `System settings: ${entry.page}`];
   }
 }
 

@@ -43,6 +43,11 @@ export function PermissionsCard({ phone: { device, runtime } }: { phone: PhoneHa
         value={permissions.isLocationServiceEnabled}
         onChange={(isLocationServiceEnabled) => setPermissions({ isLocationServiceEnabled })}
       />
+      <Toggle
+        label="Exact alarms"
+        value={permissions.canScheduleExactAlarms}
+        onChange={(canScheduleExactAlarms) => setPermissions({ canScheduleExactAlarms })}
+      />
     </Card>
   );
 }

@@ -11,6 +11,10 @@ export const scenes: Scene[] = [
     name: 'home-foreground-only',
     run: ({ phone }) => phone.setPermissions({ backgroundLocation: 'blocked' }),
   },
+  {
+    name: 'home-exact-alarms-denied',
+    run: ({ phone }) => phone.setPermissions({ canScheduleExactAlarms: false }),
+  },
   { name: 'home-offline', run: ({ phone }) => phone.setOnline(false) },
   { name: 'home-outside-coverage', position: { lat: 40, lon: -4 } },
   {
@@ -22,6 +26,13 @@ export const scenes: Scene[] = [
     name: 'start-location-off',
     async run({ phone }) {
       await phone.setPermissions({ isLocationServiceEnabled: false });
+      await phone.tap('Start ride');
+    },
+  },
+  {
+    name: 'start-exact-alarms-denied',
+    async run({ phone }) {
+      await phone.setPermissions({ canScheduleExactAlarms: false });
       await phone.tap('Start ride');
     },
   },

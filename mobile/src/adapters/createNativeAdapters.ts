@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { getRandomValues, randomUUID } from 'expo-crypto';
-import * as Linking from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import type { DeviceAdapters } from '../types/adapters';
 import { readAppConfig } from './appConfig';
@@ -13,6 +12,7 @@ import { clockAdapter } from './clock';
 import { filePickerAdapter } from './filePicker';
 import { fileSystemAdapter } from './fileSystem';
 import { keepAwakeAdapter } from './keepAwake';
+import { linkingAdapter } from './linking';
 import { createLocationAdapter } from './location';
 import { motionAdapter } from './motion';
 import { createNetworkAdapter } from './network';
@@ -39,10 +39,7 @@ export function createNativeAdapters(): DeviceAdapters {
     // XMLHttpRequest times out natively, also while Android has stopped the JS timers.
     http: axios.getAdapter('xhr'),
     keepAwake: keepAwakeAdapter,
-    linking: {
-      openUrl: async (url) => void (await Linking.openURL(url)),
-      openSystemSettings: () => Linking.openSettings(),
-    },
+    linking: linkingAdapter,
     locale: {
       getRegionCode: () => getLocales()[0].regionCode,
       getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',

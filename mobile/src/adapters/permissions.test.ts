@@ -1,4 +1,6 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+import { canScheduleExactAlarms } from 'react-native-permissions';
 import { permissionsAdapter } from './permissions';
 
 jest.mock('expo-location', () => ({
@@ -12,6 +14,7 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-sensors', () => ({
   Accelerometer: { getPermissionsAsync: async () => ({ status: 'granted' }) },
 }));
+jest.mock('react-native-permissions', () => ({ canScheduleExactAlarms: jest.fn() }));
 
 function getPermissionsFor(foregroundResponse) {
   jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(foregroundResponse);
@@ -40,5 +43,19 @@ describe('permissions adapter', () => {
   it('reports location services that are off despite a granted permission', async () => {
     const permissions = await getPermissionsFor({ status: 'granted' });
     expect(permissions.isLocationServiceEnabled).toBe(false);
+  });
+
+  it.each([true, false])('reads canScheduleExactAlarms=%s on Android', async (expected) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.mocked(canScheduleExactAlarms).mockResolvedValue(expected);
+    const permissions = await getPermissionsFor({ status: 'granted' });
+    expect(permissions.canScheduleExactAlarms).toBe(expected);
+  });
+
+  it('reports exact alarms on iOS, where the library rejects the check', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    jest.mocked(canScheduleExactAlarms).mockRejectedValue(new Error('Only supported by Android'));
+    const permissions = await getPermissionsFor({ status: 'granted' });
+    expect(permissions.canScheduleExactAlarms).toBe(true);
   });
 });

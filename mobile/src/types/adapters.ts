@@ -27,6 +27,8 @@ export type PermissionName =
 export interface Permissions extends Record<PermissionName, PermissionStatus> {
   isLocationPrecise: boolean;
   isLocationServiceEnabled: boolean;
+  /** False when Android may deliver a scheduled notification late. Always true on iOS. */
+  canScheduleExactAlarms: boolean;
 }
 
 export interface PermissionsAdapter {
@@ -183,9 +185,12 @@ export interface SharingAdapter {
   composeSms(phoneNumbers: string[], message: string): Promise<void>;
 }
 
+/** iOS can only open `app`, and does so for every page. */
+export type SystemSettingsPage = 'app' | 'locationServices' | 'exactAlarms';
+
 export interface LinkingAdapter {
   openUrl(url: string): Promise<void>;
-  openSystemSettings(): Promise<void>;
+  openSystemSettings(page: SystemSettingsPage): Promise<void>;
 }
 
 export interface LocaleAdapter {

@@ -32,11 +32,12 @@ test('a banner leads to Contacts when no contact is set', async () => {
 });
 
 test.each([
-  [{ foregroundLocation: 'blocked' }, /needs your location/],
-  [{ backgroundLocation: 'blocked' }, /Tracking stops when the screen is off/],
-  [{ isLocationPrecise: false }, /precise location/],
-  [{ isLocationServiceEnabled: false }, /Location is switched off/],
-])('a banner explains %o and opens the system settings', async (permissions, expected) => {
+  [{ foregroundLocation: 'blocked' }, /needs your location/, 'app'],
+  [{ backgroundLocation: 'blocked' }, /Tracking stops when the screen is off/, 'app'],
+  [{ isLocationPrecise: false }, /precise location/, 'app'],
+  [{ isLocationServiceEnabled: false }, /Location is switched off/, 'locationServices'],
+  [{ canScheduleExactAlarms: false }, /Alarms & reminders/, 'exactAlarms'],
+])('a banner explains %o and opens the system settings', async (permissions, expected, page) => {
   const app = await renderApp({
     prepare: ({ device, runtime }) => {
       device.permissions.setPermissions(permissions);
@@ -44,7 +45,7 @@ test.each([
     },
   });
   await pressButton(app, expected);
-  expect(app.device.outputs.getEntries('openSystemSettings')).toHaveLength(1);
+  expect(app.device.outputs.getEntries('openSystemSettings')).toMatchObject([{ page }]);
 });
 
 test('says when the phone is offline', async () => {
@@ -79,6 +80,29 @@ test('a ride cannot start without location permission', async () => {
   await pressButton(app, 'Start ride');
   expect(getHeading('Location is needed')).toBeOnTheScreen();
   expect(getRide(app)).toBeNull();
+});
+
+test('the sheet for switched-off location opens the location switch', async () => {
+  const app = await renderApp();
+  app.device.permissions.setPermissions({ isLocationServiceEnabled: false });
+  await pressButton(app, 'Start ride');
+  await app.user.press(screen.getAllByRole('button', { name: 'Open settings' }).at(-1));
+  expect(app.device.outputs.getEntries('openSystemSettings')).toMatchObject([
+    { page: 'locationServices' },
+  ]);
+});
+
+test('the warning about exact alarms ends when the rider returns with them allowed', async () => {
+  const app = await renderApp();
+  app.device.permissions.setPermissions({ canScheduleExactAlarms: false });
+  await pressButton(app, 'Start ride');
+  expect(screen.getByRole('button', { name: 'Start anyway' })).toBeOnTheScreen();
+
+  await act(async () => app.device.appState.setForeground(false));
+  app.device.permissions.setPermissions({ canScheduleExactAlarms: true });
+  await act(async () => app.device.appState.setForeground(true));
+
+  expect(screen.getByRole('button', { name: 'Start now' })).toBeOnTheScreen();
 });
 
 test.each([

@@ -22,8 +22,8 @@ interface PreRideSheetProps {
 }
 
 function BlockedRideSheet({ issue, onClose }: { issue: BlockingIssue; onClose: () => void }) {
-  const { message, permission } = ISSUE_DESCRIPTIONS[issue];
-  const action = usePermissionRequest(permission);
+  const { message, permission, settingsPage } = ISSUE_DESCRIPTIONS[issue];
+  const action = usePermissionRequest(permission, settingsPage);
   return (
     <Sheet title="Location is needed" onClose={onClose} footer={<Button {...action} />}>
       <AppText color="textSecondary">{message}</AppText>

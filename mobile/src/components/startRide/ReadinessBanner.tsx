@@ -1,16 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
+import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { Platform } from 'react-native';
 import { usePermissionRequest } from '../../hooks/usePermissionRequest';
 import type { ReadinessIssue } from '../../lib/readiness/rideReadiness';
-import type { PermissionName } from '../../types/adapters';
+import type { PermissionName, SystemSettingsPage } from '../../types/adapters';
 import { Banner } from '../common/Banner';
 
 interface IssueDescription {
   icon: LucideIcon;
   message: string;
   permission?: PermissionName;
+  settingsPage?: SystemSettingsPage;
 }
 
 export const ISSUE_DESCRIPTIONS: Record<ReadinessIssue, IssueDescription> = {
@@ -21,7 +24,12 @@ export const ISSUE_DESCRIPTIONS: Record<ReadinessIssue, IssueDescription> = {
   },
   locationServiceOff: {
     icon: MapPinOff,
-    message: 'Location is switched off on this phone. Turn it on to ride.',
+    message: Platform.select({
+      // iOS has no public link to that switch.
+      ios: 'Location is switched off. Turn it on in Settings › Privacy & Security › Location Services.',
+      default: 'Location is switched off on this phone. Turn it on to ride.',
+    }),
+    settingsPage: 'locationServices',
   },
   locationApproximate: {
     icon: MapPinOff,
@@ -36,6 +44,11 @@ export const ISSUE_DESCRIPTIONS: Record<ReadinessIssue, IssueDescription> = {
     icon: BellOff,
     message: 'Notifications are off, so you could miss the countdown before an alarm.',
     permission: 'notifications',
+  },
+  exactAlarmsDenied: {
+    icon: AlarmClockOff,
+    message: 'After a fall, "Are you OK?" could come late. Allow "Alarms & reminders".',
+    settingsPage: 'exactAlarms',
   },
   lowBattery: {
     icon: BatteryLow,
@@ -58,8 +71,8 @@ export function ReadinessBanner({
   issue: ReadinessIssue;
   isCompact?: boolean;
 }) {
-  const { icon, message, permission } = ISSUE_DESCRIPTIONS[issue];
-  const action = usePermissionRequest(permission);
+  const { icon, message, permission, settingsPage } = ISSUE_DESCRIPTIONS[issue];
+  const action = usePermissionRequest(permission, settingsPage);
   return (
     <Banner
       tone="caution"

@@ -7,6 +7,7 @@ const PERMISSIONS = {
   motion: 'granted',
   isLocationPrecise: true,
   isLocationServiceEnabled: true,
+  canScheduleExactAlarms: true,
 };
 const BATTERY = {
   levelPct: 80,
@@ -29,6 +30,7 @@ test.each([
 test.each([
   [{ backgroundLocation: 'blocked' }, ['foregroundLocationOnly']],
   [{ notifications: 'denied' }, ['notificationsDenied']],
+  [{ canScheduleExactAlarms: false }, ['exactAlarmsDenied']],
   [{ motion: 'denied' }, []],
 ])('the warnings for permissions %o are %o', (overrides, expected) => {
   expect(getReadinessWarnings({ ...PERMISSIONS, ...overrides }, BATTERY)).toEqual(expected);

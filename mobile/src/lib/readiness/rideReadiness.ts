@@ -8,6 +8,7 @@ export type BlockingIssue = 'locationDenied' | 'locationServiceOff' | 'locationA
 export type ReadinessWarning =
   | 'foregroundLocationOnly'
   | 'notificationsDenied'
+  | 'exactAlarmsDenied'
   | 'lowBattery'
   | 'lowPowerMode'
   | 'batteryOptimization';
@@ -40,6 +41,7 @@ export function getReadinessWarnings(
   if (permissions && permissions.backgroundLocation !== 'granted')
     warnings.push('foregroundLocationOnly');
   if (permissions && permissions.notifications !== 'granted') warnings.push('notificationsDenied');
+  if (permissions && !permissions.canScheduleExactAlarms) warnings.push('exactAlarmsDenied');
   if (isBatteryLow(battery)) warnings.push('lowBattery');
   if (battery?.isLowPowerMode) warnings.push('lowPowerMode');
   if (battery?.isOptimizationEnabled) warnings.push('batteryOptimization');
