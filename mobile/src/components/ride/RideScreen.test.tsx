@@ -136,6 +136,15 @@ describe('options', () => {
     expect(JSON.stringify(entry)).toContain(selectShareLink(app.runtime.store.getState()));
   });
 
+  test('says when the live link could not be shared', async () => {
+    const app = await renderRide();
+    app.device.outputs.setSharingFailing(true);
+    await app.advanceClock();
+    await pressButton(app, /Ride options/);
+    await pressButton(app, 'Share live link');
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn't be shared/);
+  });
+
   test('the return time starts one hour ahead', async () => {
     const app = await renderRide();
     await pressButton(app, /Ride options/);
