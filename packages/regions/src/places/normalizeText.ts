@@ -11,7 +11,18 @@ const ASCII_LETTERS: Record<string, string> = {
   ı: 'i',
 };
 const DIGRAPHS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
-const ABBREVIATIONS: Record<string, string> = { rd: 'road', ln: 'lane', sankt: 'st', saint: 'st' };
+const ABBREVIATIONS: Record<string, string> = {
+  rd: 'road',
+  ln: 'lane',
+  ct: 'court',
+  gdns: 'gardens',
+  gt: 'great',
+  sankt: 'st',
+  saint: 'st',
+  sint: 'st',
+};
+/** The "d-" of "d-71083". */
+const COUNTRY_PREFIX_PATTERN = /\b[a-z]{1,2}-(?=\d{4,5}\b)/g;
 
 function replaceLetters(text: string, replacements: Record<string, string>): string {
   return text.replace(/\P{ASCII}/gu, (letter) => replacements[letter] ?? letter);
@@ -36,8 +47,9 @@ export function getCompactKey(text: string): string {
  */
 export function getSpellings(text: string): string[][] {
   const plainWords = splitWords(text);
-  const standardWords = splitWords(replaceLetters(text.toLowerCase().normalize(), DIGRAPHS)).map(
-    (word) => (Object.hasOwn(ABBREVIATIONS, word) ? ABBREVIATIONS[word] : word),
+  const standardText = text.toLowerCase().normalize().replace(COUNTRY_PREFIX_PATTERN, '');
+  const standardWords = splitWords(replaceLetters(standardText, DIGRAPHS)).map((word) =>
+    Object.hasOwn(ABBREVIATIONS, word) ? ABBREVIATIONS[word] : word,
   );
   const spellings = [plainWords, standardWords];
   // As one letter, so that mistyping it counts as one typo.

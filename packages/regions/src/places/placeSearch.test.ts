@@ -33,6 +33,10 @@ const DOCUMENT = createDocument([
   createStreet('Hauptstraße', 8_000, 2_100),
   createStreet('Herrenberger Straße', 8_000, 2_200),
   createStreet('Mill Road', 2_000, 8_100),
+  createStreet('Mill Court', 2_000, 8_200),
+  createStreet('Herrenberg Road', 2_000, 7_900),
+  createStreet("Miller's Lane", 2_000, 7_800),
+  createStreet('Millers Lane', 2_100, 7_800),
   createNode({ leisure: 'horse_riding', name: 'Reitverein Schönbuch' }, 8_000, 3_500),
   createNode({ leisure: 'horse_riding' }, 8_050, 3_500),
   createNode({ leisure: 'horse_riding' }, 2_000, 8_300),
@@ -74,6 +78,11 @@ describe('the first result', () => {
     ['a postal code with its town', '71083 Herrenberg', '71083 Herrenberg'],
     ['a town with a wrong postal code', '99999 Herrenberg', 'Herrenberg'],
     ['an added country', 'Mötzingen, Germany', 'Mötzingen'],
+    ['a typo and an added country', 'Herrenbreg, Germany', 'Herrenberg'],
+    ['a country prefix on a postal code', 'D-71083 Herrenberg', '71083 Herrenberg'],
+    ['the initial of the next word', 'Herrenberg R', 'Herrenberg Road'],
+    ['Ct for Court', 'Mill Ct', 'Mill Court'],
+    ['another word for a stable', 'riding school near Mötzingen', 'Reitverein Schönbuch'],
   ])('tolerates %s', (_, query, expectedName) => {
     expect(searchPlaces(query)[0].name).toBe(expectedName);
   });
@@ -82,6 +91,7 @@ describe('the first result', () => {
     ['Hauptstraße Herrenberg', 'Street in Herrenberg'],
     ['moetzingen hauptstr', 'Street in Mötzingen'],
     ['Hauptstr. 12a, 71159 Mötzingen', 'Street in Mötzingen'],
+    ['Hauptstr. 12a, Mötzingen, Kreis Böblingen, Germany', 'Street in Mötzingen'],
   ])('of "%s" is the street in that settlement', (query, description) => {
     expect(searchPlaces(query)[0]).toMatchObject({ name: 'Hauptstraße', description });
   });
@@ -93,6 +103,11 @@ describe('the first result', () => {
     expect(searchPlaces('Hauptstraße', getPoint(eastM, 2_000))[0].description).toBe(description);
   });
 
+  test('among equal names is the one at the postal code of the query', () => {
+    const [place] = searchPlaces('Hauptstraße 71083', getPoint(8_000, 2_000));
+    expect(place.description).toBe('Street in Herrenberg');
+  });
+
   test('is a settlement even when a street named after it is nearer', () => {
     expect(searchPlaces('Herrenberg', getPoint(8_000, 2_200))[0].placeType).toBe('settlement');
   });
@@ -101,6 +116,10 @@ describe('the first result', () => {
 describe('the results', () => {
   test('hold a street once per settlement', () => {
     expect(searchPlaces('Hauptstraße')).toHaveLength(2);
+  });
+
+  test('hold a street once although its ways spell it differently', () => {
+    expect(searchPlaces('Millers Lane')).toHaveLength(1);
   });
 
   test('hold a settlement once although it has a node and an outline', () => {
