@@ -99,6 +99,13 @@ describe('POST /loops', () => {
     expect(response.json().routes[0].distanceM).toBe(4_000);
   });
 
+  test('returns the same loop in the opposite direction with isReversed', async () => {
+    const request = { start: getPoint(0, 0), distanceM: 4_000 };
+    const [loop] = (await post('/loops', request)).json().routes;
+    const [reversed] = (await post('/loops', { ...request, isReversed: true })).json().routes;
+    expect(reversed.points).toEqual(loop.points.toReversed());
+  });
+
   test('answers 422 outside coverage', async () => {
     const response = await post('/loops', { start: { lat: 0, lon: 0 }, distanceM: 4_000 });
     expect([response.statusCode, response.json().error.code]).toEqual([422, 'outside_coverage']);

@@ -9,6 +9,7 @@ import {
   planRoute,
   type Graph,
 } from '@hoofway/routing';
+import { reverseLoop } from './reverseLoop';
 
 /** Snap distances this close count as equal, so the order of `findRegionsAt` decides. */
 const SNAP_DISTANCE_TOLERANCE_M = 25;
@@ -89,7 +90,9 @@ export function createRegionPlanner(regions: readonly Region[]): RegionPlanner {
       ])[0],
     planLoops: (request) =>
       planInBestGraph(loadGraphs([request.start]), { ...request, end: request.start }, (graph) =>
-        planLoops(graph, request),
+        planLoops(graph, request).map((loop) =>
+          request.isReversed ? reverseLoop(graph, loop) : loop,
+        ),
       ),
   };
 }

@@ -18,6 +18,8 @@ export const loopRequestSchema = z.object({
   start: latLonSchema,
   distanceM: z.number().min(MIN_LOOP_DISTANCE_M).max(MAX_LOOP_DISTANCE_M),
   seed: z.number().int().optional(),
+  /** The loops of the same `seed`, in the same order, each in the opposite direction. */
+  isReversed: z.boolean().optional(),
 });
 export type LoopRequest = z.infer<typeof loopRequestSchema>;
 
@@ -64,6 +66,8 @@ export interface PlannedRoute {
   hazards: Hazard[];
   /** Length in metres per way type that occurs on the route. */
   wayTypes: Partial<Record<WayType, number>>;
+  /** Only on a reversed loop: the length of the original that it does not ride in reverse. */
+  unreversedM?: number;
 }
 
 export type PlanningErrorCode = 'outside_coverage' | 'no_nearby_way' | 'no_route';
