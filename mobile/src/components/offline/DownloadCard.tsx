@@ -1,6 +1,4 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { OfflineErrorCode } from '../../lib/offline/offlineError';
@@ -9,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
+import { ProgressBar } from '../common/ProgressBar';
 import { AreaCard } from './AreaCard';
 import { formatProgress, formatSize } from './areaText';
 
@@ -39,19 +38,7 @@ export function DownloadCard({ title, download, isUpdate }: DownloadCardProps) {
       title={title}
       subtitle={`${errorCode ? 'Paused' : activity} · ${percentage} of about ${formatSize(sizeBytes)}`}
     >
-      <View
-        accessible
-        role="progressbar"
-        aria-label={activity}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.floor(progress * 100)}
-        style={styles.track}
-      >
-        <View
-          style={[styles.fill, errorCode && styles.pausedFill, { width: `${progress * 100}%` }]}
-        />
-      </View>
+      <ProgressBar label={activity} fraction={progress} color={errorCode ? 'caution' : 'accent'} />
       {errorCode && <Banner tone="caution" message={ERROR_MESSAGES[errorCode]} />}
       {isUpdate && (
         <AppText variant="caption" color="textSecondary">
@@ -72,14 +59,3 @@ export function DownloadCard({ title, download, isUpdate }: DownloadCardProps) {
     </AreaCard>
   );
 }
-
-const styles = StyleSheet.create({
-  track: {
-    height: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-    overflow: 'hidden',
-  },
-  fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.accent },
-  pausedFill: { backgroundColor: colors.caution },
-});

@@ -4,13 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useAdapters } from '../../hooks/useAdapters';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
-import { useRuntime } from '../../hooks/useRuntime';
 import { GpxError } from '../../lib/gpx/gpxError';
-import { importGpxRoute } from '../../lib/gpx/importRoute';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -18,8 +14,10 @@ import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { ImportProgressCard } from './ImportProgressCard';
 import { OfflineBanner } from './OfflineBanner';
 import { SavedRouteList } from './SavedRouteList';
+import { useGpxImport } from './useGpxImport';
 
 const IMPORT_FAILURE_MESSAGE =
   "The file couldn't be imported. Check that your phone has free space, and try again.";
@@ -29,19 +27,9 @@ function openPlanner() {
 }
 
 export function RoutesScreen() {
-  const { routes } = useRuntime();
-  const { filePicker } = useAdapters();
   const isOnline = useAppSelector(selectIsOnline);
-
   const isNarrow = useIsNarrowForText();
-
-  const gpxImport = useAsyncAction(async () => {
-    const file = await filePicker.pickFile();
-    if (!file) return;
-    const { name, route, notice } = await importGpxRoute(file);
-    const { id } = await routes.saveRoute(name, route);
-    router.push({ pathname: '/routes/[id]', params: { id, importNotice: notice ?? '' } });
-  });
+  const gpxImport = useGpxImport();
 
   const actions = (
     <View style={styles.actions}>
@@ -65,15 +53,20 @@ export function RoutesScreen() {
       <IconButton label="Plan route" icon={Plus} variant="primary" onPress={openPlanner} />
     </View>
   );
-  const { error } = gpxImport;
+  const { error, progress } = gpxImport;
   return (
     <Screen
       header={<ScreenHeader title="Routes" trailing={actions} />}
       isScrollable={false}
       hasTabBar
     >
+      {progress && (
+        <View style={styles.importStatus}>
+          <ImportProgressCard {...progress} />
+        </View>
+      )}
       {gpxImport.hasFailed && (
-        <View style={styles.importFailure}>
+        <View style={styles.importStatus}>
           <Banner
             tone="error"
             isCompact
@@ -98,5 +91,5 @@ export function RoutesScreen() {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.sm },
-  importFailure: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  importStatus: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

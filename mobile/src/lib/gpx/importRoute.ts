@@ -3,12 +3,15 @@ import { MAX_ROUTE_NAME_LENGTH } from '../../store/routesSlice';
 import type { PickedFile } from '../../types/adapters';
 import type { RouteDetails } from '../../types/models';
 import { normalizeRouteName } from '../planner/routeName';
-import { createDrawnRoute, MIN_DRAWN_ROUTE_M } from './drawnRoute';
+import { buildDrawnRoute, MIN_DRAWN_ROUTE_M } from './drawnRoute';
 import { GpxError } from './gpxError';
-import { assertGpxSize, readGpx } from './readGpx';
+import { runTask, scaleProgress, type IncrementalTask, type TaskOptions } from './incrementalTask';
+import { assertGpxSize, readGpxPositions } from './readGpx';
 
 /** A straight line across a wider gap between two segments would guide the rider off any way. */
 const MAX_SEGMENT_GAP_M = 500;
+/** The share of an import's time that reading the XML takes. */
+const READ_PROGRESS_FRACTION = 0.3;
 const DEFAULT_ROUTE_NAME = 'Imported route';
 
 export interface ImportedRoute {
@@ -46,15 +49,17 @@ async function readFileBytes(file: PickedFile): Promise<Uint8Array> {
   }
 }
 
-/** Reads the longest connected line in `file` as a route. Rejects with `GpxError`. */
-export async function importGpxRoute(file: PickedFile): Promise<ImportedRoute> {
-  assertGpxSize(file.sizeBytes);
-  const document = readGpx(await readFileBytes(file));
+function findLongestLine(lines: LatLon[][]): LatLon[] {
+  if (lines.length === 1) return lines[0];
+  const lengthsM = lines.map(getPathLengthM);
+  return lines[lengthsM.indexOf(lengthsM.reduce((first, second) => Math.max(first, second)))];
+}
+
+function* readRoute(bytes: Uint8Array, fileName: string): IncrementalTask<ImportedRoute> {
+  const document = yield* scaleProgress(readGpxPositions(bytes), 0, READ_PROGRESS_FRACTION);
   const lines = joinSegments(document.segments);
-  const longest = lines
-    .map((points) => ({ points, lengthM: getPathLengthM(points) }))
-    .reduce((first, second) => (second.lengthM > first.lengthM ? second : first));
-  const route = createDrawnRoute(longest.points);
+  const longestLine = findLongestLine(lines);
+  const route = yield* scaleProgress(buildDrawnRoute(longestLine), READ_PROGRESS_FRACTION, 1);
   if (!route) {
     throw new GpxError(
       'too_short',
@@ -62,11 +67,11 @@ export async function importGpxRoute(file: PickedFile): Promise<ImportedRoute> {
     );
   }
   // The document's name is that of its first track, which may have been left out.
-  const documentName = longest.points === lines[0] ? document.name : null;
+  const documentName = longestLine === lines[0] ? document.name : null;
   return {
     name:
       truncateRouteName(documentName ?? '') ||
-      truncateRouteName(file.name.replace(/(\.gpx|\.xml)+$/i, '')) ||
+      truncateRouteName(fileName.replace(/(\.gpx|\.xml)+$/i, '')) ||
       DEFAULT_ROUTE_NAME,
     route,
     notice:
@@ -74,4 +79,16 @@ export async function importGpxRoute(file: PickedFile): Promise<ImportedRoute> {
         ? `This file holds ${lines.length} tracks that do not join up. The longest was imported.`
         : null,
   };
+}
+
+/**
+ * Reads the longest connected line in `file` as a route, without blocking the screen. Rejects with
+ * `GpxError` for a fault in the file.
+ */
+export async function importGpxRoute(
+  file: PickedFile,
+  options: TaskOptions = {},
+): Promise<ImportedRoute> {
+  assertGpxSize(file.sizeBytes);
+  return runTask(readRoute(await readFileBytes(file), file.name), options);
 }
