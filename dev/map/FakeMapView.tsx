@@ -6,7 +6,7 @@ import type { MapViewProps } from '../../mobile/src/types/mapView';
 /**
  * The map view for Jest: plain views that expose what the map was given.
  * - The map has the label "Map", the prop `cameraTarget`, and the events `mapPress` and `mapDrag`.
- * - A line has the test id `map-line-<id>` and the prop `points`.
+ * - A line has the test id `map-line-<id>` and the props `points` and `dashPattern`.
  * - A marker has its label and the event `markerDragEnd`.
  */
 export function FakeMapView({
@@ -22,8 +22,8 @@ export function FakeMapView({
 
   return (
     <View aria-label="Map" {...{ cameraTarget, onMapPress: onPress, onMapDrag: onDrag }}>
-      {lines.map(({ id, points }) => (
-        <View key={id} testID={`map-line-${id}`} {...{ points }} />
+      {lines.map(({ id, points, dashPattern }) => (
+        <View key={id} testID={`map-line-${id}`} {...{ points, dashPattern }} />
       ))}
       {markers.map((marker) => (
         <View key={marker.id} {...{ onMarkerDragEnd: marker.onDragEnd }}>

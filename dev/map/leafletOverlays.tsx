@@ -38,9 +38,15 @@ export function LeafletLine({
   line: MapLine;
   index: number;
 }) {
-  const { id, points, color, width, cap } = line;
+  const { id, points, color, width, cap, dashPattern } = line;
   const [polyline] = useState(() =>
-    Leaflet.polyline([], { color, weight: width, lineCap: cap, interactive: false }),
+    Leaflet.polyline([], {
+      color,
+      weight: width,
+      lineCap: cap,
+      dashArray: dashPattern,
+      interactive: false,
+    }),
   );
   useLayer(map, polyline);
   useEffect(() => void polyline.setLatLngs(points.map(toLatLng)), [polyline, points]);

@@ -35,6 +35,8 @@ export interface MapLine {
   color: string;
   width: number;
   cap: 'round' | 'butt';
+  /** The lengths of a dash and a gap, in points. The line is solid without it. */
+  dashPattern?: number[];
 }
 
 export interface MapCircle {

@@ -38,6 +38,8 @@ export interface Settings {
 /** A planned route, or one followed as drawn (GPX, past ride), whose surface is unknown. */
 export interface RouteDetails extends Omit<PlannedRoute, 'unpavedPct'> {
   unpavedPct: number | null;
+  /** The points that the rider chose in the planner, before the router moved them onto a way. */
+  requestedEndpoints?: { start: LatLon; end: LatLon };
 }
 
 export interface RouteSummary {

@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../constants/theme';
+import { useOpenSheetRegistration } from '../../hooks/useOpenSheets';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -26,6 +27,7 @@ interface SheetProps {
 /** A modal bottom sheet, open while it is mounted. */
 export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  useOpenSheetRegistration();
   // A Modal covers every screen, so it must yield when the countdown opens over its own.
   const isFocused = useIsFocused();
   if (!isFocused) return null;

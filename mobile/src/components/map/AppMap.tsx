@@ -25,6 +25,7 @@ import { useMapLines } from './useMapLines';
 import { useTileSource } from './useTileSource';
 
 const NO_POINTS: readonly LatLon[] = [];
+const NO_CONNECTORS: readonly LatLon[][] = [];
 
 export interface AppMapProps {
   /** Null when no position is known; the map then opens on a location that has map data. */
@@ -32,6 +33,8 @@ export interface AppMapProps {
   /** Edges that panels or controls cover. The camera, credit and recentre button avoid them. */
   insets?: Partial<MapInsets>;
   route?: readonly LatLon[];
+  /** Dashed lines from the route to points that it does not reach. */
+  connectors?: readonly LatLon[][];
   /** Pass a new array when the track grows; only its last chunk is redrawn. */
   track?: readonly LatLon[];
   stable?: LatLon | null;
@@ -49,6 +52,7 @@ export function AppMap({
   focus,
   insets: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   route = NO_POINTS,
+  connectors = NO_CONNECTORS,
   track = NO_POINTS,
   stable,
   rider,
@@ -68,7 +72,7 @@ export function AppMap({
   const fallbackFocus = useFallbackFocus(focus === null);
   const camera = useMapCamera(focus ?? fallbackFocus, viewport);
   const tiles = useTileSource();
-  const lines = useMapLines(route, track);
+  const lines = useMapLines(route, track, connectors);
 
   const headingDeg = isHeadingShown ? (rider?.headingDeg ?? null) : null;
   const accuracyCircle =

@@ -83,7 +83,7 @@ export function GridMapView({
       >
         <Svg width={size.width} height={size.height}>
           <Path d={getGridPath(camera, size)} stroke={colors.mapGrid} />
-          {lines.map(({ id, points, color, width, cap }) => (
+          {lines.map(({ id, points, color, width, cap, dashPattern }) => (
             <Path
               key={id}
               testID={`map-line-${id}`}
@@ -92,6 +92,7 @@ export function GridMapView({
               stroke={color}
               strokeWidth={width}
               strokeLinecap={cap}
+              strokeDasharray={dashPattern}
               strokeLinejoin="round"
             />
           ))}

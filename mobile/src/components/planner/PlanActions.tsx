@@ -1,4 +1,3 @@
-import type { PlannedRoute } from '@hoofway/core';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Play from 'lucide-react-native/icons/play';
@@ -7,37 +6,29 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
-import { useRuntime } from '../../hooks/useRuntime';
 import { useStartRide } from '../../hooks/useStartRide';
 import type { RouteSummary } from '../../types/models';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { DeleteRouteSheet } from '../routes/DeleteRouteSheet';
 import { RouteNameSheet } from '../routes/RouteNameSheet';
+import type { LoadedPlanning } from './usePlannedRoute';
 
 interface PlanActionsProps {
   /** Null while the route is being planned. */
-  route: PlannedRoute | null;
+  planning: LoadedPlanning | null;
   suggestedName: string;
-  /** Set once `route` has been saved. */
-  savedSummary: RouteSummary | undefined;
-  onSaved: (route: PlannedRoute, summary: RouteSummary) => void;
   onClear: () => void;
 }
 
 /** Delete, save and start. Deleting an unsaved route asks nothing, because Undo restores it. */
-export function PlanActions({
-  route,
-  suggestedName,
-  savedSummary,
-  onSaved,
-  onClear,
-}: PlanActionsProps) {
-  const { routes } = useRuntime();
+export function PlanActions({ planning, suggestedName, onClear }: PlanActionsProps) {
+  const { route, savedSummary } = planning ?? {};
   const { startRide, startRideSheet } = useStartRide();
   const hasIcons = !useIsNarrowForText();
-  const [openSheet, setOpenSheet] = useState<'save' | 'delete' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
+  // A deletion removes `savedSummary` before it succeeds or fails; its sheet must outlast that.
+  const [summaryToDelete, setSummaryToDelete] = useState<RouteSummary | null>(null);
   const saveIcon = savedSummary ? BookmarkCheck : Bookmark;
   const identity = { routeId: savedSummary?.id ?? null, routeName: savedSummary?.name ?? null };
 
@@ -46,14 +37,14 @@ export function PlanActions({
       <IconButton
         label="Delete route"
         icon={Trash}
-        onPress={savedSummary ? () => setOpenSheet('delete') : onClear}
+        onPress={savedSummary ? () => setSummaryToDelete(savedSummary) : onClear}
       />
       <Button
         label={savedSummary ? 'Saved' : 'Save'}
         icon={hasIcons ? saveIcon : undefined}
         variant="secondary"
         disabled={!route || !!savedSummary}
-        onPress={() => setOpenSheet('save')}
+        onPress={() => setIsNameSheetOpen(true)}
         style={styles.saveButton}
       />
       <Button
@@ -63,17 +54,21 @@ export function PlanActions({
         onPress={() => route && startRide({ type: 'route', route, ...identity })}
         style={styles.startButton}
       />
-      {openSheet === 'save' && route && (
+      {isNameSheetOpen && planning && (
         <RouteNameSheet
           title="Name your route"
           submitLabel="Save route"
           initialName={suggestedName}
-          onSubmit={async (name) => onSaved(route, await routes.saveRoute(name, route))}
-          onClose={closeSheet}
+          onSubmit={planning.saveRoute}
+          onClose={() => setIsNameSheetOpen(false)}
         />
       )}
-      {openSheet === 'delete' && savedSummary && (
-        <DeleteRouteSheet summary={savedSummary} onDeleted={onClear} onClose={closeSheet} />
+      {summaryToDelete && (
+        <DeleteRouteSheet
+          summary={summaryToDelete}
+          onDeleted={onClear}
+          onClose={() => setSummaryToDelete(null)}
+        />
       )}
       {startRideSheet}
     </View>

@@ -1,4 +1,4 @@
-import { MAX_WAYPOINT_COUNT, type LatLon, type PlannedRoute } from '@hoofway/core';
+import { MAX_WAYPOINT_COUNT, type LatLon } from '@hoofway/core';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState } from 'react';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -13,10 +13,9 @@ import {
 import { getPlannerFocus } from '../../lib/planner/plannerFocus';
 import { suggestRouteName } from '../../lib/planner/wayTypes';
 import { selectStable } from '../../store/profileSlice';
-import type { RouteSummary } from '../../types/models';
 import { Banner } from '../common/Banner';
 import { MapScreenLayout } from '../map/MapScreenLayout';
-import { createHazardMarkers } from '../routes/hazardMarkers';
+import { useRouteOverlays } from '../routes/useRouteOverlays';
 import { LoopDistancePicker } from './LoopDistancePicker';
 import { PlanActions } from './PlanActions';
 import { createPlanMarkers } from './planMarkers';
@@ -24,7 +23,7 @@ import { PlannerToolbar, PlannerTools } from './PlannerControls';
 import { PlanningResult } from './PlanningResult';
 import { PlanPrompt } from './PlanPrompt';
 import { PointSheet } from './PointSheet';
-import { usePlannedRoute } from './usePlannedRoute';
+import type { Planning } from './usePlannedRoute';
 
 /** `options`: the point's sheet is open. `insertBefore`: the next tap adds a point before it. */
 interface PointSelection {
@@ -34,20 +33,20 @@ interface PointSelection {
 
 interface PlanEditorProps {
   history: PlanHistory;
+  planning: Planning;
   dispatch: (action: PlanAction) => void;
 }
 
-export function PlanEditor({ history, dispatch }: PlanEditorProps) {
+export function PlanEditor({ history, planning, dispatch }: PlanEditorProps) {
   const { plan } = history;
   const stable = useAppSelector(selectStable);
   const firstFix = useCurrentPosition({ isFirstFixOnly: true });
-  const planning = usePlannedRoute(plan);
   const [selection, setSelection] = useState<PointSelection | null>(null);
-  const [savedSummaries, setSavedSummaries] = useState(new Map<PlannedRoute, RouteSummary>());
 
   const defaultStart = stable ?? (firstFix && { lat: firstFix.lat, lon: firstFix.lon });
-  const route = planning.status === 'loaded' ? planning.route : null;
-  const savedSummary = route ? savedSummaries.get(route) : undefined;
+  const loadedPlanning = planning.status === 'loaded' ? planning : null;
+  const route = loadedPlanning?.route ?? null;
+  const { gaps, connectors, markers } = useRouteOverlays(route);
   const suggestedName = suggestRouteName(route?.wayTypes ?? {}, plan.mode === 'loop');
   const insertionIndex = selection?.purpose === 'insertBefore' ? selection.index : undefined;
 
@@ -67,12 +66,8 @@ export function PlanEditor({ history, dispatch }: PlanEditorProps) {
   });
   const actions = (planning.status === 'loading' || planning.status === 'loaded') && (
     <PlanActions
-      route={route}
+      planning={loadedPlanning}
       suggestedName={suggestedName}
-      savedSummary={savedSummary}
-      onSaved={(savedRoute, summary) =>
-        setSavedSummaries(new Map(savedSummaries).set(savedRoute, summary))
-      }
       onClear={() => applyAction({ type: 'clear' })}
     />
   );
@@ -83,7 +78,8 @@ export function PlanEditor({ history, dispatch }: PlanEditorProps) {
         focus: getPlannerFocus(plan, route?.points, defaultStart),
         route: route?.points,
         stable,
-        markers: [...(route ? createHazardMarkers(route) : []), ...planMarkers],
+        connectors,
+        markers: [...markers, ...planMarkers],
         onPress: addPoint,
       }}
       isRiderShown
@@ -120,8 +116,10 @@ export function PlanEditor({ history, dispatch }: PlanEditorProps) {
       )}
       {isPlanComplete(plan) ? (
         <PlanningResult
+          plan={plan}
           planning={planning}
-          routeName={savedSummary?.name ?? suggestedName}
+          gaps={gaps}
+          suggestedName={suggestedName}
           onUndo={() => applyAction({ type: 'undo' })}
         />
       ) : (

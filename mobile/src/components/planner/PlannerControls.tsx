@@ -94,22 +94,22 @@ export function PlannerTools({ history: { plan, previousPlans }, onAction }: Pla
           onPress={() => onAction({ type: 'undo' })}
         />
       )}
-      {isPlanComplete(plan) &&
-        (plan.mode === 'loop' ? (
-          <IconButton
-            label="Find other loops"
-            icon={Shuffle}
-            variant="dark"
-            onPress={() => onAction({ type: 'advanceLoopSeed' })}
-          />
-        ) : (
-          <IconButton
-            label="Reverse route"
-            icon={ArrowUpDown}
-            variant="dark"
-            onPress={() => onAction({ type: 'reverse' })}
-          />
-        ))}
+      {isPlanComplete(plan) && (
+        <IconButton
+          label={plan.mode === 'loop' ? 'Reverse loop' : 'Reverse route'}
+          icon={ArrowUpDown}
+          variant="dark"
+          onPress={() => onAction({ type: 'reverse' })}
+        />
+      )}
+      {isPlanComplete(plan) && plan.mode === 'loop' && (
+        <IconButton
+          label="Find other loops"
+          icon={Shuffle}
+          variant="dark"
+          onPress={() => onAction({ type: 'advanceLoopSeed' })}
+        />
+      )}
     </>
   );
 }

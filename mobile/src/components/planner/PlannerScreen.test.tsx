@@ -2,48 +2,20 @@ import { offsetPoint } from '@hoofway/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectFollowedRoute } from '../../store/rideSelectors';
 import { selectRouteSummaries } from '../../store/routesSlice';
-import { updateSettings } from '../../store/settingsSlice';
-import { renderApp, STABLE } from '../../testing/renderApp';
 import { fillField, getHeading, pressButton } from '../../testing/userActions';
 import { createRoute } from '../routes/testing/createRoute';
-
-const [A, B, C] = [100, 2_000, 3_000].map((northM) => offsetPoint(STABLE, 0, northM));
-const ROUTE = createRoute();
-const LOOPS = [8_100, 7_600].map((distanceM) => createRoute({ distanceM }));
-
-function createRefusal(status: number, code: string, pointIndex?: number) {
-  return () => ({ status, body: { error: { code, message: code, pointIndex } } });
-}
-
-async function tapMap(app, ...points) {
-  for (const point of points) {
-    fireEvent(screen.getByLabelText('Map'), 'mapPress', point);
-    await app.advanceClock();
-  }
-}
-
-async function renderPlanner(points = [], handleRoute = () => ({ status: 200, body: ROUTE })) {
-  const app = await renderApp({ url: '/planner' });
-  app.backend.setHandler('POST /routes', handleRoute);
-  app.backend.setHandler('POST /loops', () => ({ status: 200, body: { routes: LOOPS } }));
-  await tapMap(app, ...points);
-  return app;
-}
-
-async function saveRoute(app, name: string) {
-  await pressButton(app, 'Save');
-  await fillField(app, 'Route name', name);
-  await pressButton(app, 'Save route');
-}
-
-async function setOnline(app, isOnline: boolean) {
-  act(() => app.device.network.setOnline(isOnline));
-  await app.advanceClock();
-}
-
-const getLastRequestBody = (app) => app.backend.requests.at(-1).body;
-const getSavedNames = (app) =>
-  selectRouteSummaries(app.runtime.store.getState()).map(({ name }) => name);
+import {
+  A,
+  B,
+  C,
+  createRefusal,
+  getLastRequestBody,
+  getSavedNames,
+  renderPlanner,
+  ROUTE,
+  saveRoute,
+  tapMap,
+} from './testing/renderPlanner';
 
 describe('point to point', () => {
   test('asks for the start and then for the end', async () => {
@@ -67,6 +39,21 @@ describe('point to point', () => {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
     expect(screen.getAllByText(/Signs on the ground win/)).toHaveLength(1);
+  });
+
+  test('arrows show the riding direction', async () => {
+    await renderPlanner([A, B]);
+    expect(screen.getAllByLabelText('Riding direction: north')).toHaveLength(4);
+  });
+
+  test('a point that the route does not reach gets a dashed connector and a notice', async () => {
+    const end = offsetPoint(ROUTE.points.at(-1), 300, 0);
+    await renderPlanner([ROUTE.points[0], end]);
+    expect(screen.getByTestId('map-line-connector-0').props).toMatchObject({
+      points: [ROUTE.points.at(-1), end],
+      dashPattern: expect.any(Array),
+    });
+    expect(screen.getByText(/Ends 300 m short of your point/)).toBeOnTheScreen();
   });
 
   test('lists where each hazard is', async () => {
@@ -145,56 +132,20 @@ describe('point to point', () => {
   });
 });
 
-describe('loops', () => {
-  async function renderLoop() {
-    const app = await renderPlanner();
-    await pressButton(app, 'Loop', 'radio');
-    return app;
-  }
-
-  test('a loop starts at the stable by default', async () => {
-    expect(getLastRequestBody(await renderLoop())).toEqual({
-      start: STABLE,
-      distanceM: 8_000,
-      seed: 1,
-    });
-  });
-
-  test('the pager shows the next alternative', async () => {
-    await pressButton(await renderLoop(), 'Next loop');
-    expect(screen.getByLabelText('Distance: 7.6 km')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Next loop' })).toBeDisabled();
-  });
-
-  test('other loops are requested with a new seed', async () => {
-    const app = await renderLoop();
-    await pressButton(app, 'Find other loops');
-    expect(getLastRequestBody(app).seed).toBe(2);
-  });
-
-  test("the presets follow the rider's units", async () => {
-    const app = await renderLoop();
-    act(() => void app.runtime.store.dispatch(updateSettings({ units: 'mi' })));
-    await pressButton(app, '3 mi', 'radio');
-    expect(getLastRequestBody(app).distanceM).toBe(4_828);
-  });
-
-  test('a custom length is requested and becomes the selected chip', async () => {
-    const app = await renderLoop();
-    await pressButton(app, 'Other length');
-    await pressButton(app, 'Increase length');
-    await pressButton(app, 'Find loops');
-    expect(getLastRequestBody(app).distanceM).toBe(9_000);
-    expect(screen.getByRole('radio', { name: '9 km' })).toBeChecked();
-  });
-});
-
 describe('actions', () => {
   test('Save stores the route under its name', async () => {
     const app = await renderPlanner([A, B]);
     await saveRoute(app, ' Mill ride ');
     expect(getSavedNames(app)).toEqual(['Mill ride']);
     expect(screen.getByRole('button', { name: 'Saved' })).toBeDisabled();
+  });
+
+  test("Save stores the rider's start and end with the route", async () => {
+    const app = await renderPlanner([A, B]);
+    await saveRoute(app, 'Mill ride');
+    const [{ id }] = selectRouteSummaries(app.runtime.store.getState());
+    const { requestedEndpoints } = await app.runtime.routes.loadRoute(id);
+    expect(requestedEndpoints).toEqual({ start: A, end: B });
   });
 
   test('a blank name gets an inline error and saves nothing', async () => {
@@ -262,24 +213,6 @@ describe('failures', () => {
     expect(getHeading("Can't reach the planner")).toBeOnTheScreen();
     app.backend.setMode('online');
     await pressButton(app, 'Try again');
-    expect(screen.getByLabelText('Distance: 3.2 km')).toBeOnTheScreen();
-  });
-});
-
-describe('offline', () => {
-  test('only saved routes are shown', async () => {
-    const app = await renderPlanner([A, B]);
-    await saveRoute(app, 'Mill ride');
-    await setOnline(app, false);
-    expect(screen.getByRole('button', { name: /^Mill ride/ })).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Map')).toBeNull();
-  });
-
-  test('the plan is back when the network is', async () => {
-    const app = await renderPlanner([A, B]);
-    await setOnline(app, false);
-    expect(getHeading('No saved routes')).toBeOnTheScreen();
-    await setOnline(app, true);
     expect(screen.getByLabelText('Distance: 3.2 km')).toBeOnTheScreen();
   });
 });

@@ -1,39 +1,30 @@
-import { router } from 'expo-router';
-import RouteIcon from 'lucide-react-native/icons/route';
-import { useReducer } from 'react';
+import { useReducer, useState } from 'react';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { OpenSheetCountContext } from '../../hooks/useOpenSheets';
 import { EMPTY_PLAN_HISTORY, reducePlanHistory } from '../../lib/planner/plan';
 import { selectIsOnline } from '../../store/deviceSlice';
-import { navigateBack } from '../../utils/navigation';
-import { EmptyState } from '../common/EmptyState';
-import { Screen } from '../common/Screen';
-import { ScreenHeader } from '../common/ScreenHeader';
-import { OfflineBanner } from '../routes/OfflineBanner';
-import { SavedRouteList } from '../routes/SavedRouteList';
+import { OfflinePlanner } from './OfflinePlanner';
 import { PlanEditor } from './PlanEditor';
+import { usePlannedRoute } from './usePlannedRoute';
 
 export function PlannerScreen() {
   const isOnline = useAppSelector(selectIsOnline);
-  // Held above the editor, so that the plan outlasts a network outage.
+  // Held above the editor, so that the plan and its route outlast a network outage.
   const [history, dispatch] = useReducer(reducePlanHistory, EMPTY_PLAN_HISTORY);
-  if (isOnline) return <PlanEditor history={history} dispatch={dispatch} />;
+  const planning = usePlannedRoute(history.plan);
+
+  // Switching the view unmounts its sheets and the text typed into them, so it waits for them.
+  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [isEditorShown, setIsEditorShown] = useState(isOnline);
+  if (isEditorShown !== isOnline && openSheetCount === 0) setIsEditorShown(isOnline);
 
   return (
-    <Screen
-      header={<ScreenHeader title="Saved routes" onBack={navigateBack} />}
-      isScrollable={false}
-    >
-      <SavedRouteList
-        header={<OfflineBanner />}
-        emptyState={
-          <EmptyState
-            icon={RouteIcon}
-            title="No saved routes"
-            message="You can still ride without one, and Home to stable brings you back."
-            action={{ label: 'Back to Home', onPress: () => router.dismissTo('/') }}
-          />
-        }
-      />
-    </Screen>
+    <OpenSheetCountContext value={setOpenSheetCount}>
+      {isEditorShown ? (
+        <PlanEditor history={history} planning={planning} dispatch={dispatch} />
+      ) : (
+        <OfflinePlanner />
+      )}
+    </OpenSheetCountContext>
   );
 }

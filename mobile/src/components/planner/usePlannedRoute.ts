@@ -1,29 +1,39 @@
-import type { PlannedRoute } from '@hoofway/core';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncData } from '../../hooks/useAsyncData';
 import { useRuntime } from '../../hooks/useRuntime';
-import { isPlanComplete, type Plan } from '../../lib/planner/plan';
+import { getAlternativesKey, isPlanComplete, type Plan } from '../../lib/planner/plan';
 import {
   describeEmptyResult,
   describePlanningError,
   type PlanningFailure,
 } from '../../lib/planner/planningFailure';
 import { requestRoutes } from '../../lib/planner/requestRoutes';
+import { selectIsOnline } from '../../store/deviceSlice';
+import { selectRouteSummaries } from '../../store/routesSlice';
+import type { RouteDetails, RouteSummary } from '../../types/models';
+
+export interface LoadedPlanning {
+  status: 'loaded';
+  route: RouteDetails;
+  routeIndex: number;
+  routeCount: number;
+  selectRoute: (routeIndex: number) => void;
+  /** Set once `route` has been saved. */
+  savedSummary: RouteSummary | undefined;
+  saveRoute: (name: string) => Promise<void>;
+}
 
 export type Planning =
   | { status: 'idle' | 'loading' }
   | { status: 'failed'; failure: PlanningFailure; retry: () => void }
-  | {
-      status: 'loaded';
-      route: PlannedRoute;
-      routeIndex: number;
-      routeCount: number;
-      selectRoute: (routeIndex: number) => void;
-    };
+  | LoadedPlanning;
 
-/** Requests the routes for `plan` whenever it changes, and tracks the chosen alternative. */
+/** Requests the routes for `plan` whenever it changes, and tracks which are chosen and saved. */
 export function usePlannedRoute(plan: Plan): Planning {
-  const { api } = useRuntime();
+  const { api, routes: routeLibrary } = useRuntime();
+  const isOnline = useAppSelector(selectIsOnline);
+  const summaries = useAppSelector(selectRouteSummaries);
   const { result, retry } = useAsyncData(
     useMemo(
       () =>
@@ -31,7 +41,13 @@ export function usePlannedRoute(plan: Plan): Planning {
       [api, plan],
     ),
   );
-  const [selectedRoute, setSelectedRoute] = useState<PlannedRoute>();
+  const [selection, setSelection] = useState<{ alternativesKey: string; routeIndex: number }>();
+  const [savedIds, setSavedIds] = useState(new Map<RouteDetails, string>());
+
+  const retryIfFailed = useEffectEvent(() => result.status === 'failed' && retry());
+  useEffect(() => {
+    if (isOnline) retryIfFailed();
+  }, [isOnline]);
 
   if (result.status === 'failed') {
     return { status: 'failed', failure: describePlanningError(result.error, plan), retry };
@@ -40,15 +56,21 @@ export function usePlannedRoute(plan: Plan): Planning {
   const routes = result.data;
   if (routes.length === 0) return { status: 'failed', failure: describeEmptyResult(plan), retry };
 
-  const routeIndex = Math.max(
-    0,
-    routes.findIndex((route) => route === selectedRoute),
-  );
+  const alternativesKey = getAlternativesKey(plan);
+  const isSelectionValid =
+    selection?.alternativesKey === alternativesKey && selection.routeIndex < routes.length;
+  const routeIndex = isSelectionValid ? selection.routeIndex : 0;
+  const route = routes[routeIndex];
   return {
     status: 'loaded',
-    route: routes[routeIndex],
+    route,
     routeIndex,
     routeCount: routes.length,
-    selectRoute: (index) => setSelectedRoute(routes[index]),
+    selectRoute: (index) => setSelection({ alternativesKey, routeIndex: index }),
+    savedSummary: summaries.find(({ id }) => id === savedIds.get(route)),
+    async saveRoute(name) {
+      const { id } = await routeLibrary.saveRoute(name, route);
+      setSavedIds((ids) => new Map(ids).set(route, id));
+    },
   };
 }

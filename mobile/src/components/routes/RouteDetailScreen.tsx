@@ -9,8 +9,10 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncData } from '../../hooks/useAsyncData';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useStartRide } from '../../hooks/useStartRide';
+import { describeRouteGaps } from '../../lib/planner/routeGaps';
 import { selectStable } from '../../store/profileSlice';
 import { selectRouteSummary } from '../../store/routesSlice';
+import { selectUnits } from '../../store/settingsSlice';
 import type { RouteSummary } from '../../types/models';
 import { navigateBack } from '../../utils/navigation';
 import { Banner } from '../common/Banner';
@@ -21,9 +23,10 @@ import { FiguresSkeleton } from '../map/FiguresSkeleton';
 import { MapScreenLayout } from '../map/MapScreenLayout';
 import { createEndpointMarkers } from '../map/markers';
 import { PanelHeading } from '../map/PanelHeading';
-import { createHazardMarkers } from './hazardMarkers';
 import { RouteFigures } from './RouteFigures';
+import { RouteNotice } from './RouteNotice';
 import { RouteOptionsSheet } from './RouteOptionsSheet';
+import { useRouteOverlays } from './useRouteOverlays';
 
 interface RouteDetailProps {
   summary: RouteSummary;
@@ -35,20 +38,23 @@ function RouteDetail({ summary, importNotice }: RouteDetailProps) {
   const { id, name, createdAt, unpavedPct } = summary;
   const { routes } = useRuntime();
   const stable = useAppSelector(selectStable);
+  const units = useAppSelector(selectUnits);
   const { result, retry } = useAsyncData(useCallback(() => routes.loadRoute(id), [routes, id]));
   const route = result.status === 'loaded' ? result.data : null;
+  const { gaps, connectors, markers } = useRouteOverlays(route);
+  const { start, end } = route?.requestedEndpoints ?? {};
+  const endpoints = start && end ? [start, end] : (route?.points ?? []);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const { startRide, startRideSheet } = useStartRide();
 
   return (
     <MapScreenLayout
       map={{
-        focus: route && { type: 'fit', points: route.points },
+        focus: route && { type: 'fit', points: [...route.points, ...connectors.flat()] },
         route: route?.points,
+        connectors,
         stable,
-        markers: route
-          ? [...createHazardMarkers(route), ...createEndpointMarkers(route.points, stable)]
-          : [],
+        markers: [...markers, ...createEndpointMarkers(endpoints, stable)],
       }}
       toolbar={
         <>
@@ -81,6 +87,7 @@ function RouteDetail({ summary, importNotice }: RouteDetailProps) {
           action={{ label: 'Try again', onPress: retry }}
         />
       )}
+      <RouteNotice message={describeRouteGaps(gaps, units)} />
       {route && <RouteFigures route={route} />}
       {unpavedPct === null && (
         <Banner

@@ -1,3 +1,4 @@
+import { offsetPoint } from '@hoofway/core';
 import { act, screen } from '@testing-library/react-native';
 import { selectFollowedRoute } from '../../store/rideSelectors';
 import { renderApp } from '../../testing/renderApp';
@@ -9,10 +10,10 @@ const GPX = `<gpx><trk><name>Heath</name><trkseg>
   <trkpt lat="48.6" lon="8.85"/><trkpt lat="48.61" lon="8.85"/>
 </trkseg></trk></gpx>`;
 
-function renderRoutes() {
+function renderRoutes(route = ROUTE) {
   return renderApp({
     url: '/routes',
-    prepare: ({ runtime }) => runtime.routes.saveRoute('Mill ride', ROUTE),
+    prepare: ({ runtime }) => runtime.routes.saveRoute('Mill ride', route),
   });
 }
 
@@ -25,6 +26,24 @@ async function importFile(text: string) {
   const app = await renderApp({ url: '/routes' });
   app.device.filePicker.queueFile('file.gpx', new TextEncoder().encode(text));
   await pressButton(app, 'Import GPX');
+}
+
+/** Starts an import whose file is read once the returned `finishReading` is called. */
+async function startSlowImport() {
+  const app = await renderApp({ url: '/routes' });
+  const bytes = new TextEncoder().encode(GPX);
+  let resolveBytes;
+  jest.spyOn(app.device.adapters.filePicker, 'pickFile').mockResolvedValue({
+    name: 'heath.gpx',
+    sizeBytes: bytes.length,
+    readBytes: () => new Promise((resolve) => (resolveBytes = resolve)),
+  });
+  await pressButton(app, 'Import GPX');
+  async function finishReading() {
+    resolveBytes(bytes);
+    await app.advanceClock();
+  }
+  return { app, finishReading };
 }
 
 describe('list', () => {
@@ -104,6 +123,28 @@ describe('GPX', () => {
     expect(screen.getByText(/The longest was imported/)).toBeOnTheScreen();
   });
 
+  test('a running import shows its file and its progress', async () => {
+    await startSlowImport();
+    expect(screen.getByText('heath.gpx')).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeOnTheScreen();
+  });
+
+  test('a cancelled import saves nothing and reports no failure', async () => {
+    const { app, finishReading } = await startSlowImport();
+    await pressButton(app, 'Cancel import');
+    await finishReading();
+    expect(getHeading('No routes yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('an import that finishes behind another tab does not open its route', async () => {
+    const { app, finishReading } = await startSlowImport();
+    await pressButton(app, 'History', 'tab');
+    await finishReading();
+    await pressButton(app, 'Routes', 'tab');
+    expect(screen.getByRole('button', { name: /^Heath/ })).toBeOnTheScreen();
+  });
+
   test('a file that is not GPX gets a message and saves nothing', async () => {
     await importFile('<html></html>');
     expect(screen.getByRole('alert')).toHaveTextContent(/GPX/);
@@ -116,6 +157,14 @@ describe('detail', () => {
     await pressButton(await renderRoutes(), /^Mill ride/);
     expect(screen.getByTestId('map-line-route').props.points).toHaveLength(ROUTE.points.length);
     expect(screen.getByLabelText('Unpaved: 86 %')).toBeOnTheScreen();
+  });
+
+  test("connects a route to the rider's point and says how far short it ends", async () => {
+    const end = offsetPoint(ROUTE.points.at(-1), 300, 0);
+    const route = { ...ROUTE, requestedEndpoints: { start: ROUTE.points[0], end } };
+    await pressButton(await renderRoutes(route), /^Mill ride/);
+    expect(screen.getByTestId('map-line-connector-0').props.points.at(-1)).toEqual(end);
+    expect(screen.getByText(/Ends 300 m short of your point/)).toBeOnTheScreen();
   });
 
   test('a failed read can be repeated', async () => {

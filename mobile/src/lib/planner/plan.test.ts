@@ -47,6 +47,16 @@ test('a point added to a loop replaces its start', () => {
   expect(applyActions(SELECT_LOOP, ...createAdditions(B)).plan.points).toEqual([B]);
 });
 
+test('reversing a loop twice restores its direction', () => {
+  const { plan } = applyActions(SELECT_LOOP, { type: 'reverse' }, { type: 'reverse' });
+  expect(plan).toMatchObject({ isReversed: false });
+});
+
+test('new loops are not reversed', () => {
+  const { plan } = applyActions(SELECT_LOOP, { type: 'reverse' }, { type: 'advanceLoopSeed' });
+  expect(plan).toMatchObject({ seed: 2, isReversed: false });
+});
+
 test('undo restores the points that selecting a loop dropped', () => {
   const { plan } = applyActions(...createAdditions(A, B), SELECT_LOOP, { type: 'undo' });
   expect(plan).toEqual({ mode: 'pointToPoint', points: [A, B] });

@@ -14,6 +14,7 @@ export interface LoopPlan {
   points: readonly LatLon[];
   distanceM: number;
   seed: number;
+  isReversed?: boolean;
 }
 
 export type Plan = PointToPointPlan | LoopPlan;
@@ -66,6 +67,7 @@ function applyEdit(plan: Plan, edit: PlanEdit): Plan {
     case 'removePoint':
       return { ...plan, points: points.filter((_, index) => index !== edit.index) };
     case 'reverse':
+      if (plan.mode === 'loop') return { ...plan, isReversed: !plan.isReversed };
       return { ...plan, points: [...points].reverse() };
     case 'clear':
       return { ...plan, points: [] };
@@ -84,6 +86,19 @@ function applyEdit(plan: Plan, edit: PlanEdit): Plan {
   }
 }
 
+/** Equal for plans whose alternative routes correspond by index: a loop plan and its reverse. */
+export function getAlternativesKey(plan: Plan): string {
+  return JSON.stringify({ ...plan, isReversed: undefined });
+}
+
+/** New loops come in the router's direction, in which no one-way forces a detour. */
+function resetDirection(editedPlan: Plan, plan: Plan): Plan {
+  const hasNewLoops = getAlternativesKey(editedPlan) !== getAlternativesKey(plan);
+  return editedPlan.mode === 'loop' && editedPlan.isReversed && hasNewLoops
+    ? { ...editedPlan, isReversed: false }
+    : editedPlan;
+}
+
 export function reducePlanHistory(history: PlanHistory, action: PlanAction): PlanHistory {
   const { plan, previousPlans } = history;
   if (action.type === 'undo') {
@@ -91,7 +106,7 @@ export function reducePlanHistory(history: PlanHistory, action: PlanAction): Pla
   }
   const editedPlan = applyEdit(plan, action);
   if (editedPlan === plan) return history;
-  return { plan: editedPlan, previousPlans: [...previousPlans, plan] };
+  return { plan: resetDirection(editedPlan, plan), previousPlans: [...previousPlans, plan] };
 }
 
 /** True when the plan has every point that a request needs. */

@@ -11,7 +11,8 @@ export function getPlannerFocus(
   routePoints: readonly LatLon[] | undefined,
   defaultStart: LatLon | null,
 ): MapFocus | null {
-  if (routePoints && plan.mode === 'loop') return { type: 'fit', points: routePoints };
+  if (routePoints && plan.mode === 'loop')
+    return { type: 'fit', points: [...plan.points, ...routePoints] };
   if (plan.points.length > 0)
     return { type: 'reveal', points: [...plan.points, ...(routePoints ?? [])] };
   return defaultStart && { type: 'follow', point: defaultStart, zoom: MAP_ZOOMS.surroundings };

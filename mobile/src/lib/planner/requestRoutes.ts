@@ -1,4 +1,4 @@
-import type { PlannedRoute } from '@hoofway/core';
+import type { RouteDetails } from '../../types/models';
 import type { ServerApi } from '../../types/runtime';
 import type { Plan } from './plan';
 
@@ -7,17 +7,18 @@ export async function requestRoutes(
   api: ServerApi,
   plan: Plan,
   signal: AbortSignal,
-): Promise<PlannedRoute[]> {
+): Promise<RouteDetails[]> {
   const { points } = plan;
   const start = points[0];
+  const end = points[points.length - 1];
   const routes =
     plan.mode === 'loop'
-      ? await api.planLoops({ start, distanceM: plan.distanceM, seed: plan.seed }, signal)
-      : [
-          await api.planRoute(
-            { start, waypoints: points.slice(1, -1), end: points[points.length - 1] },
-            signal,
-          ),
-        ];
-  return routes.filter(({ distanceM }) => distanceM > 0);
+      ? await api.planLoops(
+          { start, distanceM: plan.distanceM, seed: plan.seed, isReversed: plan.isReversed },
+          signal,
+        )
+      : [await api.planRoute({ start, waypoints: points.slice(1, -1), end }, signal)];
+  return routes
+    .filter(({ distanceM }) => distanceM > 0)
+    .map((route) => ({ ...route, requestedEndpoints: { start, end } }));
 }

@@ -1,0 +1,27 @@
+import { formatShortDistance, type Units } from '@hoofway/core';
+import type { RouteDetails } from '../../types/models';
+import { convertMetersToLength } from './loopDistances';
+
+const MAX_LENGTH_ERROR_FRACTION = 0.05;
+/** Less is a roundabout or a traffic island, which is ridden on its other side. */
+const MIN_DESCRIBED_UNREVERSED_M = 150;
+
+/** Null if `loop` is about as long as `targetM`. */
+export function describeLengthError(
+  loop: RouteDetails,
+  targetM: number,
+  units: Units,
+): string | null {
+  const errorM = loop.distanceM - targetM;
+  if (Math.abs(errorM) <= MAX_LENGTH_ERROR_FRACTION * targetM) return null;
+  const difference = formatShortDistance(Math.abs(errorM), units);
+  const target = `${convertMetersToLength(targetM, units)} ${units}`;
+  return `${difference} ${errorM > 0 ? 'longer' : 'shorter'} than the ${target} you asked for.`;
+}
+
+/** Null unless `loop` is reversed and differs notably from the original. */
+export function describeReversal({ unreversedM = 0 }: RouteDetails, units: Units): string | null {
+  if (unreversedM < MIN_DESCRIBED_UNREVERSED_M) return null;
+  const length = formatShortDistance(unreversedM, units);
+  return `${length} of the loop can't be ridden the other way round, so this is not an exact reverse.`;
+}
