@@ -114,7 +114,8 @@ export function createRideEndpoints(getTimeMs: () => number) {
   }
 
   function deleteRide(ride: FakeRide): FakeResponse {
-    if (listOpenAlarms(ride).length > 0) return createErrorResponse(409, 'alarm_open');
+    const openAlarms = listOpenAlarms(ride);
+    if (openAlarms.length > 0) return createErrorResponse(409, 'alarm_open', { openAlarms });
     Object.assign(ride, { isDeleted: true, points: [], lastRideRequest: null, lastBatch: null });
     return { status: 204 };
   }

@@ -1,4 +1,10 @@
-import { getAlarmLink, raiseAlarm, rideDemoRoute } from './rideSetup';
+import {
+  endRideWithOrphanedAlarm,
+  getAlarmLink,
+  orphanAlarm,
+  raiseAlarm,
+  rideDemoRoute,
+} from './rideSetup';
 import type { Scene } from './scene';
 
 /** A scene that begins some way into the demo loop. */
@@ -76,6 +82,11 @@ export const scenes: Scene[] = [
     await phone.tap(/Ride options/);
     await phone.getByRole('switch', 'Return time').click();
   }),
+  createScene('ride-share-failed', async ({ phone }) => {
+    await phone.evaluate(({ device }) => device.outputs.setSharingFailing(true));
+    await phone.tap(/Ride options/);
+    await phone.tap('Share live link');
+  }),
   createScene('ride-emergency-call', ({ phone }) => phone.longPress('SOS'), {
     seedData: { contacts: [] },
   }),
@@ -118,6 +129,38 @@ export const scenes: Scene[] = [
       await raiseAlarm(context);
       await context.phone.setOnline(false);
       await context.phone.longPress('Cancel alarm');
+    },
+  },
+  {
+    name: 'alarm-orphaned-restored',
+    async run(context) {
+      await orphanAlarm(context);
+      await context.phone.relaunch();
+      await context.phone.getByRole('button', 'Cancel alarm').waitFor();
+    },
+  },
+  { name: 'alarm-orphaned-home', run: endRideWithOrphanedAlarm },
+  {
+    name: 'alarm-orphaned-confirm',
+    async run(context) {
+      await endRideWithOrphanedAlarm(context);
+      await context.phone.tap('Cancel alarm');
+    },
+  },
+  {
+    name: 'alarm-orphaned-cancel-unconfirmed',
+    async run(context) {
+      await endRideWithOrphanedAlarm(context);
+      await context.phone.setOnline(false);
+      await context.phone.tap('Cancel alarm');
+      await context.phone.tap("I'm OK, cancel alarm");
+    },
+  },
+  {
+    name: 'alarm-orphaned-next-ride',
+    async run(context) {
+      await endRideWithOrphanedAlarm(context);
+      await context.phone.startRide();
     },
   },
 ];

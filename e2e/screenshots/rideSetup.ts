@@ -18,6 +18,28 @@ export async function raiseAlarm(context: SceneContext): Promise<void> {
   await context.phone.longPress('SOS');
 }
 
+/** Raises an alarm that reaches the server but not the phone's storage. */
+export async function orphanAlarm(context: SceneContext): Promise<void> {
+  const { phone } = context;
+  await rideDemoRoute(context, 10);
+  await phone.evaluate(({ device }) => void device.disk.failWrites());
+  const response = phone.page.waitForResponse('**/alarm');
+  await phone.longPress('SOS');
+  await response;
+}
+
+/** Ends on Home, with the banner of the open alarm. */
+export async function endRideWithOrphanedAlarm(context: SceneContext): Promise<void> {
+  const { phone } = context;
+  await orphanAlarm(context);
+  await phone.setOnline(false);
+  await phone.relaunch();
+  await phone.evaluate(({ runtime }) => runtime.ride.endRide());
+  await phone.setOnline(true);
+  await phone.relaunch();
+  await phone.getByRole('button', 'Cancel alarm').waitFor();
+}
+
 /** The watcher link, with its acknowledgement key, from this ride's alarm mail. */
 export async function getAlarmLink({ phone, server }: SceneContext): Promise<string> {
   const shareLink = await phone.getShareLink();

@@ -1,9 +1,11 @@
+import { alarmDetailsSchema, type AlarmDetails } from '@hoofway/core';
 import { isAxiosError, isCancel } from 'axios';
 import { z } from 'zod';
 
 const errorBodySchema = z.object({
   error: z.object({ code: z.string(), message: z.string(), pointIndex: z.number().optional() }),
   lastSyncedIndex: z.number().optional(),
+  openAlarms: z.array(alarmDetailsSchema).optional(),
 });
 
 interface ApiErrorDetails {
@@ -16,6 +18,8 @@ interface ApiErrorDetails {
   pointIndex?: number;
   /** With `index_gap`: the last index that the server holds. */
   lastSyncedIndex?: number;
+  /** With `alarm_open`: the alarms that prevent the deletion. */
+  openAlarms?: AlarmDetails[];
 }
 
 export class ApiError extends Error {
@@ -23,14 +27,16 @@ export class ApiError extends Error {
   readonly status: number | null;
   readonly pointIndex?: number;
   readonly lastSyncedIndex?: number;
+  readonly openAlarms?: AlarmDetails[];
 
-  constructor({ code, message, status, pointIndex, lastSyncedIndex }: ApiErrorDetails) {
+  constructor({ code, message, status, pointIndex, lastSyncedIndex, openAlarms }: ApiErrorDetails) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
     this.pointIndex = pointIndex;
     this.lastSyncedIndex = lastSyncedIndex;
+    this.openAlarms = openAlarms;
   }
 
   /** True when the server gave no usable answer, as opposed to refusing the request. */
@@ -51,5 +57,6 @@ export function convertToApiError(error: unknown): ApiError {
   const { status, data } = error.response;
   const body = errorBodySchema.safeParse(data).data;
   if (!body) return new ApiError({ code: 'invalid_response', message, status });
-  return new ApiError({ ...body.error, status, lastSyncedIndex: body.lastSyncedIndex });
+  const { lastSyncedIndex, openAlarms } = body;
+  return new ApiError({ ...body.error, status, lastSyncedIndex, openAlarms });
 }

@@ -8,7 +8,7 @@ export interface ServerAlarm extends AlarmDetails {
 }
 
 export interface ServerAlarmsState {
-  /** The open alarms in the latest batch response of each share token. */
+  /** The open alarms in the latest response for each share token. */
   reported: ServerAlarm[];
   /** Confirmed cancels. A response that one of them has overtaken still lists its alarm. */
   cancelledIds: string[];
@@ -16,7 +16,7 @@ export interface ServerAlarmsState {
 
 const initialState: ServerAlarmsState = { reported: [], cancelledIds: [] };
 
-/** Not persisted: every batch response repeats the open alarms. */
+/** Not persisted: the server repeats the open alarms for each batch and each refused deletion. */
 export const serverAlarmsSlice = createSlice({
   name: 'serverAlarms',
   initialState,

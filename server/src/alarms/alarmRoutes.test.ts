@@ -216,7 +216,7 @@ describe('unsubscription', () => {
   });
 });
 
-describe('openAlarms of a batch response', () => {
+describe('openAlarms', () => {
   const ALARM = { alarmId: 'alarm-1', reason: 'manual', triggeredAt: '2025-05-01T09:30:00.000Z' };
 
   it('names an open alarm, also one without a recipient', async () => {
@@ -230,6 +230,12 @@ describe('openAlarms of a batch response', () => {
     await ride.raiseAlarm(ALARM);
     await ride.postBatch({ state: 'finished' });
     expect((await ride.postBatch({ state: 'finished' })).body.openAlarms).toEqual([ALARM]);
+  });
+
+  it('names the alarm that prevents a deletion', async () => {
+    const ride = server.createRide();
+    await ride.raiseAlarm(ALARM);
+    expect(await ride.delete()).toMatchObject({ status: 409, body: { openAlarms: [ALARM] } });
   });
 
   it('leaves out countdowns and cancelled alarms', async () => {

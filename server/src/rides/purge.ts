@@ -1,5 +1,5 @@
 import { expressionBuilder } from 'kysely';
-import { hasAlarmInState } from '../alarms/alarmStore';
+import { listOpenAlarms } from '../alarms/alarmStore';
 import type { ServerContext, TransactionContext } from '../context';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/schema';
@@ -37,8 +37,10 @@ async function purgeRide({ database, now }: TransactionContext, tokenHash: Buffe
 }
 
 export async function deleteRide(context: RideContext): Promise<void> {
-  if (await hasAlarmInState(context.database, context.tokenHash, ['open'])) {
-    throw new HttpError(409, 'alarm_open', 'The ride has an open alarm; cancel it first.');
+  const openAlarms = await listOpenAlarms(context);
+  if (openAlarms.length > 0) {
+    const message = 'The ride has an open alarm; cancel it first.';
+    throw new HttpError(409, 'alarm_open', message, { body: { openAlarms } });
   }
   await purgeRide(context, context.tokenHash);
 }

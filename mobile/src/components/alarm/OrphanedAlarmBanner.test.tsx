@@ -36,13 +36,13 @@ test('Home cancels the alarm of an ended ride after a confirmation', async () =>
   await pressButton(app, 'Cancel alarm');
   await pressButton(app, "I'm OK, cancel alarm");
   expect(getLastMessageType(app)).toBe('cancel');
-  expect(screen.queryByText(/is still on/)).toBeNull();
+  expect(screen.queryByText(/hasn't been cancelled/)).toBeNull();
 });
 
-test('the rider can keep the alarm on', async () => {
+test('the rider can leave the alarm open', async () => {
   const app = await renderEndedRide();
   await pressButton(app, 'Cancel alarm');
-  await pressButton(app, 'Keep alarm on');
+  await pressButton(app, "Don't cancel");
   expect(getLastMessageType(app)).toBe('alarm');
 });
 
@@ -57,5 +57,5 @@ test('Home says when the cancel has not reached the server', async () => {
 test('the next ride shows the alarm of the ended one', async () => {
   const app = await renderEndedRide();
   await pressButton(app, 'Start ride');
-  expect(screen.getByText(/is still on/)).toBeOnTheScreen();
+  expect(screen.getByText(/hasn't been cancelled/)).toBeOnTheScreen();
 });

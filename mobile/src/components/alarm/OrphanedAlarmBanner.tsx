@@ -14,15 +14,15 @@ export function OrphanedAlarmBanner() {
         isCompact
         tone="error"
         icon={Siren}
-        message="The alarm from your last ride is still on."
+        message="The alarm from your last ride hasn't been cancelled."
         action={{ label: 'Cancel alarm', onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && (
         <ConfirmSheet
           title="Are you OK?"
-          message="Your contacts think that you need help. If you cancel the alarm, we tell them that you are OK."
+          message="Your contacts may think that you need help. If you cancel the alarm, we tell them that you are OK."
           confirmLabel="I'm OK, cancel alarm"
-          cancelLabel="Keep alarm on"
+          cancelLabel="Don't cancel"
           onConfirm={ride.cancelAlarm}
           onClose={() => setIsSheetOpen(false)}
         />

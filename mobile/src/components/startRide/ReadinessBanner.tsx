@@ -47,7 +47,7 @@ export const ISSUE_DESCRIPTIONS: Record<ReadinessIssue, IssueDescription> = {
   },
   exactAlarmsDenied: {
     icon: AlarmClockOff,
-    message: 'After a fall, "Are you OK?" could come late. Allow "Alarms & reminders".',
+    message: 'The safety check could come late. Allow "Alarms & reminders".',
     settingsPage: 'exactAlarms',
   },
   lowBattery: {

@@ -95,7 +95,7 @@ export function raiseAlarm(step: Step, reason: AlarmReason): void {
 export function restoreAlarm(step: Step, alarm: Alarm): void {
   const { countdown, alarm: currentAlarm } = step.ride;
   if (currentAlarm || (countdown && countdown.alarmId !== alarm.alarmId)) return;
-  enterAlarmPhase(step, alarm, 'Your alarm is still on.');
+  enterAlarmPhase(step, alarm, 'Your alarm has been raised.');
 }
 
 export function cancelAlarm(step: Step, alarmId: string): void {

@@ -120,7 +120,7 @@ describe('orphaned alarm of the active ride', () => {
 
 describe('orphaned alarm of an ended ride', () => {
   const getNotifications = () =>
-    phone.device.notifications.log.filter(({ title }) => title === 'Your alarm is still on');
+    phone.device.notifications.log.filter(({ title }) => title.includes('been cancelled'));
 
   beforeEach(async () => {
     await killAfterSos();
@@ -158,8 +158,9 @@ describe('orphaned alarm of an ended ride', () => {
     expect(phone.select(selectOutbox).uploads).toEqual([]);
   });
 
-  it('can be cancelled after the ride is deleted', async () => {
+  it('can be cancelled after a deletion of the ride and a kill', async () => {
     await phone.runtime.history.deleteRide(rideId);
+    await phone.relaunch();
 
     await cancelAlarm();
 

@@ -98,8 +98,8 @@ export function recordOpenAlarms(
     store.dispatch(setUploadProgress({ rideId, disclosedAlarmId: orphan.alarmId }));
     signals.showReminder({
       id: ORPHANED_ALARM_NOTIFICATION_ID,
-      title: 'Your alarm is still on',
-      body: 'Your contacts think that you need help. If you are OK, open Hoofway and cancel it.',
+      title: "Your alarm hasn't been cancelled",
+      body: 'Your contacts may think that you need help. If you are OK, open Hoofway and cancel it.',
     });
   }
   return orphan !== undefined;

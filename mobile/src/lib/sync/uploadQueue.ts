@@ -2,6 +2,7 @@ import { SECOND_MS } from '@hoofway/core';
 import { ApiError } from '../../api/apiError';
 import { removePurge, selectOutbox, type RideUpload } from '../../store/outboxSlice';
 import { selectAlarmStatus } from '../../store/rideSelectors';
+import { setReportedAlarms } from '../../store/serverAlarmsSlice';
 import type { Services } from '../runtime/services';
 import { createIntervalSchedule } from './intervalSchedule';
 import { findCurrentUpload, isTokenLost } from './responses';
@@ -42,7 +43,10 @@ export function createUploadQueue(services: Services) {
         store.dispatch(removePurge(shareToken));
       } catch (error) {
         if (isTokenLost(services, error)) store.dispatch(removePurge(shareToken));
-        else if (error instanceof ApiError && error.isUnreachable) break;
+        if (!(error instanceof ApiError)) continue;
+        if (error.isUnreachable) break;
+        if (error.openAlarms)
+          store.dispatch(setReportedAlarms({ shareToken, alarms: error.openAlarms }));
       }
     }
     await persistence.flush();

@@ -1,6 +1,6 @@
 import type { LatLon } from '../geometry/sphere';
 import type { Units } from '../units';
-import type { AlarmReason, AlarmRequest, RideState, TrackPoint } from './rides';
+import type { AlarmDetails, AlarmReason, RideState, TrackPoint } from './rides';
 
 export type MessageType =
   'link' | 'alarm' | 'cancel' | 'signalLost' | 'signalRestored' | 'lateReturn' | 'test';
@@ -34,8 +34,6 @@ export interface AlarmResponse extends DeliveriesResponse {
   /** For example "1.9 km west of Kuppingen"; null outside coverage. */
   locationDescription: string | null;
 }
-
-export type AlarmDetails = Pick<AlarmRequest, 'alarmId' | 'reason' | 'triggeredAt'>;
 
 export interface PointBatchResponse extends DeliveriesResponse {
   lastSyncedIndex: number;

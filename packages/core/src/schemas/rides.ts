@@ -69,6 +69,13 @@ export const alarmRequestSchema = z.object({
 export type AlarmRequest = z.infer<typeof alarmRequestSchema>;
 export type AlarmReason = AlarmRequest['reason'];
 
+export const alarmDetailsSchema = alarmRequestSchema.pick({
+  alarmId: true,
+  reason: true,
+  triggeredAt: true,
+});
+export type AlarmDetails = z.infer<typeof alarmDetailsSchema>;
+
 export const alarmCancelRequestSchema = z.object({ alarmId: alarmIdSchema });
 
 export const testMessageRequestSchema = z.object({
