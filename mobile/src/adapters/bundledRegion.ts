@@ -2,18 +2,21 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import type { BundledRegionAdapter } from '../types/adapters';
 
-/** A context, unlike an import, also resolves when `region:bundle` has written nothing. */
-function findArchiveAsset(): Asset | null {
-  const context = require.context('../../assets/region', false, /^\.\/region\.zip$/);
-  const [key] = context.keys();
-  return key ? Asset.fromModule(context<number>(key)) : null;
-}
+type AssetContext = ReturnType<typeof require.context>;
 
-export const bundledRegionAdapter: BundledRegionAdapter = {
-  getArchiveHash: async () => findArchiveAsset()?.hash ?? null,
-  async readArchive() {
-    // For an embedded asset, this copies the file out of the binary without using the network.
-    const asset = await findArchiveAsset()?.downloadAsync();
-    return asset?.localUri ? new File(asset.localUri).bytes() : null;
-  },
-};
+/** `archiveContext` holds the module of the region's archive, or nothing. */
+export function createBundledRegionAdapter(archiveContext: AssetContext): BundledRegionAdapter {
+  function findArchiveAsset(): Asset | null {
+    const [key] = archiveContext.keys();
+    return key ? Asset.fromModule(archiveContext<number>(key)) : null;
+  }
+
+  return {
+    getArchiveHash: async () => findArchiveAsset()?.hash ?? null,
+    async readArchive() {
+      // Android copies an embedded asset to the cache, and iOS returns its URL in the app bundle.
+      const asset = await findArchiveAsset()?.downloadAsync();
+      return asset?.localUri ? new File(asset.localUri).bytes() : null;
+    },
+  };
+}

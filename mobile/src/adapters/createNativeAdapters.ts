@@ -7,7 +7,7 @@ import { readAppConfig } from './appConfig';
 import { appStateAdapter } from './appState';
 import { createAudioAdapter } from './audio';
 import { batteryAdapter } from './battery';
-import { bundledRegionAdapter } from './bundledRegion';
+import { createBundledRegionAdapter } from './bundledRegion';
 import { clockAdapter } from './clock';
 import { filePickerAdapter } from './filePicker';
 import { fileSystemAdapter } from './fileSystem';
@@ -31,7 +31,10 @@ export function createNativeAdapters(): DeviceAdapters {
     appState: appStateAdapter,
     audio: createAudioAdapter(),
     battery: batteryAdapter,
-    bundledRegion: bundledRegionAdapter,
+    // A context, unlike an import, also resolves when `region:bundle` has written nothing.
+    bundledRegion: createBundledRegionAdapter(
+      require.context('../../assets/region', false, /^\.\/region\.zip$/),
+    ),
     clock: clockAdapter,
     config,
     filePicker: filePickerAdapter,
