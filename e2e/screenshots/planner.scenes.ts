@@ -1,4 +1,4 @@
-import { MAX_WAYPOINT_COUNT, type LatLon } from '@hoofway/core';
+import { MAX_WAYPOINT_COUNT, offsetPoint, type LatLon } from '@hoofway/core';
 import { tapMapAt } from '../../dev/map/mapDriver';
 import { SAMPLE_LANDMARKS } from '../../dev/sampleRegion/landmarks';
 import type { PhoneDriver } from '../harness/phoneDriver';
@@ -6,6 +6,8 @@ import type { Scene, SceneContext } from './scene';
 
 const { stable, parallelTrack, besideSteps, outsideCoverage } = SAMPLE_LANDMARKS;
 const ROUTE_POINTS = [stable, parallelTrack.trackMidpoint, besideSteps.end];
+/** About 280 m from the nearest way. */
+const FIELD_POINT = offsetPoint(stable, 400, -1_000);
 
 async function tapPoints(phone: PhoneDriver, points: LatLon[]) {
   await phone.getByRole('heading', 'Where do you start?').waitFor();
@@ -26,11 +28,47 @@ async function planLoop({ phone }: SceneContext) {
   await waitForFigures(phone);
 }
 
+async function planRouteIntoField({ phone }: SceneContext) {
+  await tapPoints(phone, [stable, FIELD_POINT]);
+  await phone.getByText(/short of your point/).waitFor();
+}
+
+async function reverseLoop(context: SceneContext) {
+  await planLoop(context);
+  await context.phone.tap('Reverse loop');
+  await waitForFigures(context.phone);
+}
+
 const plannerScenes: Scene[] = [
   { name: 'planner-empty' },
   { name: 'planner-start-set', run: ({ phone }) => tapPoints(phone, [parallelTrack.start]) },
   { name: 'planner-route', run: planRoute },
+  { name: 'planner-gap', run: planRouteIntoField },
+  {
+    name: 'planner-gap-saved-route',
+    async run(context) {
+      await planRouteIntoField(context);
+      await context.phone.tap('Save');
+      await context.phone.fill('Route name', 'To the summer field');
+      await context.phone.tap('Save route');
+      await context.phone.getByRole('button', 'Saved').waitFor();
+      await context.phone.navigate('/routes');
+      await context.phone.tap(/^To the summer field/);
+      await waitForFigures(context.phone);
+    },
+  },
   { name: 'planner-loop', run: planLoop },
+  { name: 'planner-loop-reversed', run: reverseLoop },
+  {
+    name: 'planner-loop-off-target',
+    async run(context) {
+      await planLoop(context);
+      await context.phone.tap('Other length');
+      for (let length = 8; length > 1; length--) await context.phone.tap('Decrease length');
+      await context.phone.tap('Find loops');
+      await context.phone.getByText(/you asked for/).waitFor();
+    },
+  },
   {
     name: 'planner-loop-length',
     async run(context) {
@@ -104,6 +142,15 @@ const plannerScenes: Scene[] = [
       await phone.page.route('**/routes', (route) => route.abort());
       await tapPoints(phone, ROUTE_POINTS);
       await phone.getByRole('button', 'Try again').waitFor();
+    },
+  },
+  {
+    name: 'planner-offline-naming',
+    async run(context) {
+      await planRoute(context);
+      await context.phone.tap('Save');
+      await context.phone.fill('Route name', 'Down to the riv');
+      await context.phone.setOnline(false);
     },
   },
   { name: 'planner-offline', run: ({ phone }) => phone.setOnline(false) },

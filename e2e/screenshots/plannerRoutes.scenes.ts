@@ -35,6 +35,14 @@ const routeScenes: Scene[] = [
       await phone.page.getByRole('alert').waitFor();
     },
   },
+  {
+    name: 'routes-import-progress',
+    async run({ phone }) {
+      await phone.evaluate(() => void (File.prototype.arrayBuffer = () => new Promise(() => {})));
+      await phone.pickFile('Import GPX', 'Summer trek, all six days.gpx', '<gpx/>');
+      await phone.getByRole('progressbar', 'Importing').waitFor();
+    },
+  },
   { name: 'routes-detail', run: openRoute },
   {
     name: 'routes-detail-imported',

@@ -1,7 +1,8 @@
-import { getDistanceM, type LatLon } from '@hoofway/core';
+import { getCompassDirection, getDistanceM, type LatLon } from '@hoofway/core';
 import House from 'lucide-react-native/icons/house';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors } from '../../constants/theme';
+import { getDirectionArrows } from '../../lib/map/directionArrows';
 import { MARKER_SIZE, type MapMarker } from '../../types/mapView';
 import { MarkerDisc } from './MarkerDisc';
 
@@ -21,6 +22,29 @@ const HEADING_ARROW = (
     <Path d="M22 8 32.5 33 22 27.5 11.5 33Z" fill={colors.route} />
   </Svg>
 );
+
+const DIRECTION_ARROW = (
+  <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox="0 0 44 44">
+    <Path
+      d="M22 12 30 30 22 26 14 30Z"
+      fill={colors.background}
+      stroke={colors.lineCasing}
+      strokeWidth={1.5}
+      strokeLinejoin="round"
+    />
+  </Svg>
+);
+
+/** Arrows along `points` that show the riding direction. */
+export function createDirectionMarkers(points: readonly LatLon[]): MapMarker[] {
+  return getDirectionArrows(points).map(({ position, bearingDeg }, index) => ({
+    id: `direction-${index}`,
+    label: `Riding direction: ${getCompassDirection(bearingDeg)}`,
+    position,
+    rotationDeg: bearingDeg,
+    content: DIRECTION_ARROW,
+  }));
+}
 
 export function createRiderMarker(position: LatLon, headingDeg: number | null): MapMarker {
   const marker = { label: 'Your position', position };

@@ -84,6 +84,6 @@ describe('loops', () => {
     const routes = [createRoute({ distanceM: 8_000, unreversedM: 400 })];
     app.backend.setHandler('POST /loops', () => ({ status: 200, body: { routes } }));
     await pressButton(app, 'Reverse loop');
-    expect(screen.getByText(/^400 m .* the other way round/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Not an exact reverse: 400 m /)).toBeOnTheScreen();
   });
 });

@@ -11,7 +11,7 @@ import type { ImportProgress } from './useGpxImport';
 export function ImportProgressCard({ fileName, fraction, cancel }: ImportProgress) {
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText variant="bodyStrong" {...textProps}>
@@ -29,6 +29,7 @@ export function ImportProgressCard({ fileName, fraction, cancel }: ImportProgres
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { getBearingDeg, getCumulativeDistancesM, type LatLon } from '@hoofway/core';
 import { getLengthM, getPointAt } from '../ride/polyline';
 
-/** None lies at the middle, where an out-and-back route turns round. */
-const ARROW_FRACTIONS = [1 / 8, 3 / 8, 5 / 8, 7 / 8];
+/** Asymmetric, so that no two arrows coincide on a stretch that is ridden out and back. */
+const ARROW_FRACTIONS = [0.14, 0.36, 0.58, 0.8];
 /** About the length of line that an arrow covers while the whole route is in view. */
 const BASELINE_FRACTION = 0.02;
 

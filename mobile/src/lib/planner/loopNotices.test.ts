@@ -12,7 +12,7 @@ test.each([
 test.each([
   [undefined, null],
   [60, null],
-  [400, expect.stringMatching(/^400 m /)],
+  [400, expect.stringMatching(/^Not an exact reverse: 400 m /)],
 ])('describes an unreversedM of %s', (unreversedM, expectedText) => {
   expect(describeReversal({ unreversedM }, 'km')).toEqual(expectedText);
 });

@@ -23,5 +23,5 @@ export function describeLengthError(
 export function describeReversal({ unreversedM = 0 }: RouteDetails, units: Units): string | null {
   if (unreversedM < MIN_DESCRIBED_UNREVERSED_M) return null;
   const length = formatShortDistance(unreversedM, units);
-  return `${length} of the loop can't be ridden the other way round, so this is not an exact reverse.`;
+  return `Not an exact reverse: ${length} of the original loop is one-way or private.`;
 }

@@ -1,30 +1,16 @@
-import { getCompassDirection, type LatLon } from '@hoofway/core';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { LatLon } from '@hoofway/core';
 import { useMemo } from 'react';
-import { getDirectionArrows } from '../../lib/map/directionArrows';
 import { findRouteGaps, type RouteGap } from '../../lib/planner/routeGaps';
 import type { MapMarker } from '../../types/mapView';
 import type { RouteDetails } from '../../types/models';
-import { MarkerDisc } from '../map/MarkerDisc';
+import { createDirectionMarkers } from '../map/markers';
 import { createHazardMarkers } from './hazardMarkers';
-
-const ARROW_CONTENT = <MarkerDisc diameter={20} fillColor="route" icon={ChevronUp} />;
 
 interface RouteOverlays {
   gaps: RouteGap[];
   connectors: LatLon[][];
   /** Direction arrows, then hazards. */
   markers: MapMarker[];
-}
-
-function createArrowMarkers(points: readonly LatLon[]): MapMarker[] {
-  return getDirectionArrows(points).map(({ position, bearingDeg }, index) => ({
-    id: `direction-${index}`,
-    label: `Riding direction: ${getCompassDirection(bearingDeg)}`,
-    position,
-    rotationDeg: bearingDeg,
-    content: ARROW_CONTENT,
-  }));
 }
 
 /** What the map draws for `route` besides its line and the rider's points. */
@@ -35,7 +21,7 @@ export function useRouteOverlays(route: RouteDetails | null): RouteOverlays {
     return {
       gaps,
       connectors: gaps.map(({ routePoint, requestedPoint }) => [routePoint, requestedPoint]),
-      markers: [...createArrowMarkers(route.points), ...createHazardMarkers(route)],
+      markers: [...createDirectionMarkers(route.points), ...createHazardMarkers(route)],
     };
   }, [route]);
 }
