@@ -47,6 +47,7 @@ interface Bias {
   halvingDistanceM: number;
 }
 
+type MatchFinder = (words: string[], isWholeQuery: boolean) => KeyMatch[];
 type Scores = Map<IndexedPlace, number>;
 
 /** Returns the best matches of `query`, best first. `near` favours places close to it. */
@@ -95,7 +96,7 @@ function* findPrefixMatches(index: NameIndex, prefix: string, baseScore: number)
   }
 }
 
-function* findMatches(
+function* generateMatches(
   index: NameIndex,
   words: string[],
   isWholeQuery: boolean,
@@ -116,12 +117,28 @@ function* findMatches(
   }
 }
 
+/** Caches by key, because the spellings and the shortened forms of one query share most keys. */
+function createMatchFinder(index: NameIndex): MatchFinder {
+  const matchesByKey = new Map<string, KeyMatch[]>();
+  return (words, isWholeQuery) => {
+    const cacheKey = `${words.join(' ')}:${isWholeQuery}`;
+    const matches = matchesByKey.get(cacheKey) ?? [...generateMatches(index, words, isWholeQuery)];
+    matchesByKey.set(cacheKey, matches);
+    return matches;
+  };
+}
+
 /** Any run of the words may be the name; the others must then fit the place's context. */
-function scoreWords(index: NameIndex, words: string[], scores: Scores, baseScore: number): void {
+function scoreWords(
+  findMatches: MatchFinder,
+  words: string[],
+  scores: Scores,
+  baseScore: number,
+): void {
   for (let start = 0; start < words.length; start++) {
     for (let end = start + 1; end <= words.length; end++) {
       const otherWords = words.toSpliced(start, end - start);
-      for (const match of findMatches(index, words.slice(start, end), otherWords.length === 0)) {
+      for (const match of findMatches(words.slice(start, end), otherWords.length === 0)) {
         addScores(scores, match, otherWords, baseScore);
       }
     }
@@ -131,6 +148,7 @@ function scoreWords(index: NameIndex, words: string[], scores: Scores, baseScore
 /** Scores the whole query, and then without its last parts for as long as that could score best. */
 function scoreQuery(index: NameIndex, query: string): Scores {
   const scores: Scores = new Map();
+  const findMatches = createMatchFinder(index);
   const parts = query.split(',');
   const maxOmittedCount = Math.min(parts.length - 1, MAX_OMITTED_PART_COUNT);
   for (let omittedCount = 0; omittedCount <= maxOmittedCount; omittedCount++) {
@@ -138,7 +156,7 @@ function scoreQuery(index: NameIndex, query: string): Scores {
     const maxScore = baseScore + EXACT_SCORE + IMPORTANCE_SCORE;
     if ([...scores.values()].some((score) => score >= maxScore)) break;
     for (const words of getSpellings(parts.slice(0, parts.length - omittedCount).join())) {
-      scoreWords(index, words.slice(0, MAX_QUERY_WORD_COUNT), scores, baseScore);
+      scoreWords(findMatches, words.slice(0, MAX_QUERY_WORD_COUNT), scores, baseScore);
     }
   }
   return scores;
