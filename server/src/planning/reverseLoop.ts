@@ -8,13 +8,13 @@ function getPointKey({ lat, lon }: LatLon): string {
   return `${lat},${lon}`;
 }
 
-/** One key per directed segment. Snapping the start again moves it slightly, so it has no position. */
+/** One key per directed segment. The start has a fixed key, because snapping moves it slightly. */
 function getSegmentKeys(loopPoints: readonly LatLon[]): string[] {
   const pointKeys = ['start', ...loopPoints.slice(1, -1).map(getPointKey), 'start'];
   return pointKeys.slice(1).map((key, index) => `${pointKeys[index]}>${key}`);
 }
 
-/** The runs of consecutive segments of `target` that `route` omits, as indexes of their first points. */
+/** Runs of consecutive segments of `target` that `route` omits, as segment indexes. */
 function findMissedRuns(target: readonly LatLon[], route: PlannedRoute): number[][] {
   const riddenKeys = new Set(getSegmentKeys(route.points));
   const runs: number[][] = [];

@@ -8,7 +8,7 @@ const MAX_GPX_SIZE_MB = 20;
 export const MAX_GPX_SIZE_BYTES = MAX_GPX_SIZE_MB * 2 ** 20;
 
 const CHUNK_SIZE_BYTES = 32_768;
-/** A whole `<trkpt>` as nearly every recorder writes it: no comment, CDATA or track element inside. */
+/** A whole `<trkpt>` of the usual form, with no comment, CDATA or track element inside. */
 const PLAIN_TRACK_POINT_PATTERN =
   /<trkpt lat="([\d.-]+)" lon="([\d.-]+)"(?:\/>|>(?:[^<]*<(?![!?]|\/?trk))*[^<]*<\/trkpt>)\s*/g;
 
