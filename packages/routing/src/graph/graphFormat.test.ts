@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { buildTestGraphBytes } from '../../../../dev/routing/testGraph';
-import { createWay } from '../testing/testRoutes';
+import { buildTestGraphBytes, getTestPoint } from '../../../../dev/routing/testGraph';
+import { planRoute } from '../planRoute';
+import { createWay, formatPath } from '../testing/testRoutes';
 import { GRAPH_FORMAT_VERSION, GraphFormatError, loadGraph } from './graphFormat';
 
 const NAME = 'Mühlweg <b>"東"</b>';
@@ -11,6 +13,15 @@ function buildBytes() {
 
 it('preserves names', () => {
   expect(loadGraph(buildBytes()).names).toEqual([NAME]);
+});
+
+it('plans on a graph that was stored in format version 2', () => {
+  // A primary road, and beside it a track with a gate that continues as the bridleway "Mill Ride".
+  const graph = loadGraph(readFileSync(new URL('testing/version2.bin', import.meta.url)));
+  const route = planRoute(graph, { start: getTestPoint([0, 0]), end: getTestPoint([1_000, 0]) });
+  expect(formatPath(route.points)).toBe('0,0 0,200 500,200 1000,200 1000,0');
+  expect(route.hazards).toMatchObject([{ type: 'gate' }]);
+  expect(graph.names).toContain('Mill Ride');
 });
 
 it.each([3, 8])('loads bytes at offset %i of their buffer', (byteOffset) => {

@@ -7,7 +7,10 @@ import { strFromU8, strToU8 } from 'fflate';
 import Flatbush from 'flatbush';
 import type { Graph, GraphData, GraphMetadata } from './graph';
 
-/** Increment when the layout, a rule or a cost changes: a stored graph embeds all three. */
+/**
+ * Increment when the layout or the meaning of a field changes. A change of rules or costs needs no
+ * new version: a stored graph embeds those of its import and stays consistent.
+ */
 export const GRAPH_FORMAT_VERSION = 2;
 
 const MAGIC_NUMBER = 0x52475748; // "HWGR"
