@@ -1,7 +1,7 @@
 import { offsetPoint } from '@hoofway/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { Platform, View } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import MapView, { Marker, Polyline, UrlTile } from 'react-native-maps';
 import { projectToView } from '../lib/map/camera';
 import { NativeMapView } from './mapView';
@@ -123,6 +123,15 @@ describe('overlays', () => {
   test('a line with the same points is not rendered again', () => {
     renderMap('android').update({ lines: [{ ...LINE }] });
     expect(Polyline).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['android', [15, 12]],
+    ['ios', [5, 4]],
+  ] as const)('%s gets a dash pattern in its own unit', (platform, expectedPattern) => {
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+    renderMap(platform, { lines: [{ ...LINE, cap: 'butt', dashPattern: [5, 4] }] });
+    expect(screen.UNSAFE_getByType(Polyline).props.lineDashPattern).toEqual(expectedPattern);
   });
 
   test('a tap on the map reports its position', () => {

@@ -6,7 +6,7 @@ import {
   type LatLon,
 } from '@hoofway/core';
 import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
   Marker,
@@ -55,11 +55,17 @@ function toCamera(region: Region, size: MapSize): MapCamera {
   return { center: toLatLon(region), zoom: Math.log2(worldSize / TILE_DISPLAY_SIZE) };
 }
 
+/** Android takes a dash pattern in pixels, although it takes `strokeWidth` in points. */
+function toNativeDashLength(length: number): number {
+  return Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(length) : length;
+}
+
 const Line = memo(function Line({
   points,
   color,
   width,
   cap,
+  dashPattern,
   zIndex,
 }: MapLine & { zIndex: number }) {
   return (
@@ -68,6 +74,7 @@ const Line = memo(function Line({
       strokeColor={color}
       strokeWidth={width}
       lineCap={cap}
+      lineDashPattern={dashPattern?.map(toNativeDashLength)}
       lineJoin="round"
       zIndex={zIndex}
     />
