@@ -76,3 +76,16 @@ test('keeps the direction of a loop that is one-way throughout', () => {
     unreversedM: 4_000,
   });
 });
+
+test('keeps a loop whole if no part of it can be ridden in reverse', () => {
+  const ways = [
+    createWay(ONE_WAY, '1000,0 0,0 0,1000'),
+    createWay(TRACK, '0,1000 250,1000 500,1000 750,1000 1000,1000'),
+    createWay(ONE_WAY, '1000,1000 2000,1000 2000,0 1000,0'),
+    createWay(ONE_WAY, '1000,1000 1000,0'),
+  ];
+  expect(reversePath({ ways }, '0,0 500,1000 2000,0')).toMatchObject({
+    distanceM: 6_000,
+    unreversedM: 6_000,
+  });
+});

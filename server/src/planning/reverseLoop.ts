@@ -58,7 +58,7 @@ function findReversalKeys({ points }: PlannedRoute): Set<string> {
 /**
  * Plans `loop` in the opposite direction, so that one-ways, instructions and hazards apply to that
  * direction. Each stretch that the router omits gets a waypoint in its middle, until it omits none
- * that is open. A loop that has no such route is returned in its original direction.
+ * that is open. If the result rides no segment in reverse, `loop` keeps its original direction.
  */
 export function reverseLoop(graph: Graph, loop: PlannedRoute): PlannedRoute {
   const target = loop.points.toReversed();
@@ -95,10 +95,12 @@ export function reverseLoop(graph: Graph, loop: PlannedRoute): PlannedRoute {
 
   let route = planThroughWaypoints();
   while (updateWaypoints(route)) route = planThroughWaypoints();
-  if (route.distanceM === 0) return { ...loop, unreversedM: loop.distanceM };
+  const missedIndexes = findMissedRuns(target, route).flat();
+  if (missedIndexes.length === target.length - 1) return { ...loop, unreversedM: loop.distanceM };
 
-  const unreversedM = findMissedRuns(target, route)
-    .flat()
-    .reduce((sumM, index) => sumM + getDistanceM(target[index], target[index + 1]), 0);
+  const unreversedM = missedIndexes.reduce(
+    (sumM, index) => sumM + getDistanceM(target[index], target[index + 1]),
+    0,
+  );
   return { ...route, waypoints: [], unreversedM: Math.round(unreversedM) };
 }
