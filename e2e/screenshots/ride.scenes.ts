@@ -139,6 +139,18 @@ export const scenes: Scene[] = [
       await context.phone.getByRole('button', 'Cancel alarm').waitFor();
     },
   },
+  {
+    name: 'alarm-orphaned-summary',
+    async run(context) {
+      const { phone } = context;
+      await orphanAlarm(context);
+      await phone.setOnline(false);
+      await phone.relaunch();
+      await phone.tap('Finish and save');
+      await phone.setOnline(true);
+      await phone.getByRole('button', 'Cancel alarm').waitFor();
+    },
+  },
   { name: 'alarm-orphaned-home', run: endRideWithOrphanedAlarm },
   {
     name: 'alarm-orphaned-confirm',

@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { renderRide } from '../../testing/renderRide';
 import { getHeading, longPressButton, pressButton } from '../../testing/userActions';
 
+const UPLOAD_INTERVAL_MS = 15_000;
+
 /** The server holds an alarm that the phone could not store. */
 async function renderUnstoredAlarm() {
   const app = await renderRide();
@@ -52,6 +54,19 @@ test('Home says when the cancel has not reached the server', async () => {
   await pressButton(app, 'Cancel alarm');
   await pressButton(app, "I'm OK, cancel alarm");
   expect(screen.getByRole('alert')).toHaveTextContent(/don't know yet that you're OK/);
+});
+
+test('the ride summary offers the cancel once the server has reported the alarm', async () => {
+  const app = await renderUnstoredAlarm();
+  app.backend.setMode('absent');
+  await app.relaunch();
+  await pressButton(app, 'Finish and save');
+
+  app.backend.setMode('online');
+  await app.advanceClock(UPLOAD_INTERVAL_MS);
+
+  expect(getHeading('Ride saved')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Cancel alarm' })).toBeOnTheScreen();
 });
 
 test('the next ride shows the alarm of the ended one', async () => {

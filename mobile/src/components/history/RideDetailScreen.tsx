@@ -19,9 +19,11 @@ import { getRideTitle } from '../../lib/history/rideFormat';
 import { selectRideSummary } from '../../store/historySlice';
 import { selectStable } from '../../store/profileSlice';
 import { selectAreContactsUnnotified } from '../../store/rideSelectors';
+import { selectHasOrphanedAlarm } from '../../store/serverAlarmsSlice';
 import type { RideSummary } from '../../types/models';
 import { navigateBack } from '../../utils/navigation';
 import { formatTimeOfDay } from '../../utils/timeFormat';
+import { OrphanedAlarmBanner } from '../alarm/OrphanedAlarmBanner';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -39,6 +41,20 @@ const LINE_TOLERANCE_M = 2;
 
 function navigateHome() {
   router.dismissTo('/');
+}
+
+/** An orphaned alarm keeps the upload open even with signal, until the rider cancels it. */
+function UnnotifiedContactsBanner() {
+  const hasOrphanedAlarm = useAppSelector(selectHasOrphanedAlarm);
+  if (hasOrphanedAlarm) return <OrphanedAlarmBanner />;
+  return (
+    <Banner
+      isCompact
+      tone="caution"
+      icon={CloudOff}
+      message="Your contacts haven't been told yet that you're back. Keep Hoofway open until you have signal."
+    />
+  );
 }
 
 function RideDetail({ ride, isSummary }: { ride: RideSummary; isSummary: boolean }) {
@@ -104,14 +120,7 @@ function RideDetail({ ride, isSummary }: { ride: RideSummary; isSummary: boolean
         )
       }
     >
-      {areContactsUnnotified && (
-        <Banner
-          isCompact
-          tone="caution"
-          icon={CloudOff}
-          message="Your contacts haven't been told yet that you're back. Keep Hoofway open until you have signal."
-        />
-      )}
+      {areContactsUnnotified && <UnnotifiedContactsBanner />}
       <PanelHeading
         title={isSummary ? 'Ride saved' : title}
         subtitle={`${isSummary ? title : format(startedAt, 'EEE d MMMM yyyy')} · ${timeSpan}`}
