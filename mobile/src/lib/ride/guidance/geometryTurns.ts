@@ -16,7 +16,7 @@ const CORNER_SPACING_M = 25;
 const CHUNK_POINT_COUNT = 1_000;
 
 /** The indexes of `points` that remain after simplification by `toleranceM`, ascending. */
-export function findCornerIndexes(points: readonly LatLon[], toleranceM: number): number[] {
+function findCornerIndexes(points: readonly LatLon[], toleranceM: number): number[] {
   const indexes = [0];
   for (let first = 0; first < points.length - 1; first += CHUNK_POINT_COUNT) {
     const chunk = points
