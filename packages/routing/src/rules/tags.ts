@@ -3,6 +3,7 @@ export type Tags = Readonly<Record<string, string | undefined>>;
 const METERS_PER_INCH = 0.0254;
 const KILOMETERS_PER_MILE = 1.609344;
 const MIN_CLEARANCE_M = 2.5;
+const URBAN_SPEED_KMH = 50;
 
 /** The items of a semicolon list; empty for an absent tag. */
 export function splitValues(value: string | undefined): string[] {
@@ -25,12 +26,15 @@ export function hasLowClearance(tags: Tags): boolean {
   return splitValues(tags.maxheight).some((value) => parseHeightM(value) < MIN_CLEARANCE_M);
 }
 
-/** The highest numeric `maxspeed` in km/h, or 0 if there is none. */
+/** Parses "50", "30 mph" or "DE:urban". Returns 0 for any other value, such as "signals". */
+function parseSpeedKmh(value: string): number {
+  if (value.endsWith(':urban')) return URBAN_SPEED_KMH;
+  return (parseFloat(value) || 0) * (value.endsWith('mph') ? KILOMETERS_PER_MILE : 1);
+}
+
+/** The highest `maxspeed` in km/h, or 0 if it is unknown. */
 export function getMaxSpeedKmh(tags: Tags): number {
-  const speedsKmh = splitValues(tags.maxspeed).map(
-    (value) => (parseFloat(value) || 0) * (value.endsWith('mph') ? KILOMETERS_PER_MILE : 1),
-  );
-  return Math.max(0, ...speedsKmh);
+  return Math.max(0, ...splitValues(tags.maxspeed).map(parseSpeedKmh));
 }
 
 export function isFord(tags: Tags): boolean {
