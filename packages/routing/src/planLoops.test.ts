@@ -94,6 +94,17 @@ describe('in a network that cannot give the distance', () => {
   });
 });
 
+it('offers a main-road loop of the target length after a quiet loop of another length', () => {
+  const ways = [
+    createWay('track', '0,0 500,0 1000,0 1000,500 1000,1000 500,1000 0,1000 0,500 0,0'),
+    createWay('secondary', '0,0 0,-600 0,-1200'),
+    createWay('secondary', '0,-1200 -1200,-1200'),
+    createWay('secondary', '-1200,-1200 -1200,0 0,0'),
+  ];
+  const distancesM = planTestLoops(ways, '0,0', 4_800).map(({ distanceM }) => distanceM);
+  expect(distancesM).toEqual([4_000, 4_800]);
+});
+
 it('leaves and returns along the private drive of the stable', () => {
   const drive = createWay('service', '0,-200 0,0', { access: 'private' });
   const [loop] = planTestLoops([RING, drive], '0,-200', 4_400);

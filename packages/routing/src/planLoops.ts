@@ -7,7 +7,7 @@ import {
 } from '@hoofway/core';
 import type { Graph } from './graph/graph';
 import { findLoops } from './loops/findLoops';
-import { getOverlap, type Loop } from './loops/loopScore';
+import { getOverlap, hasTargetLength, type Loop } from './loops/loopScore';
 import { PlanningError } from './planningError';
 import { buildRoute } from './route/buildRoute';
 import { snapLoopStart } from './search/snapping';
@@ -19,12 +19,23 @@ const MIN_LENGTH_SHARE = 0.8;
 /** A loop that scores this much worse than the best is no alternative worth showing. */
 const MAX_SCORE_GAP = 1.5;
 
-function selectDistinctLoops(loops: Loop[]): Loop[] {
-  loops.sort((first, second) => first.score - second.score);
-  const selected: Loop[] = [];
+/**
+ * A quiet loop of another length can outrank all loops of `targetM`. The best distinct one of those
+ * then comes second, whatever its score, so that the rider can choose.
+ */
+function selectDistinctLoops(loops: Loop[], targetM: number): Loop[] {
+  const selected = loops.sort((first, second) => first.score - second.score).slice(0, 1);
+  const [best] = selected;
+  const isDistinct = (loop: Loop) =>
+    selected.every((other) => getOverlap(loop, other) <= MAX_OVERLAP);
+
+  if (best && !hasTargetLength(best, targetM)) {
+    const alternative = loops.find((loop) => hasTargetLength(loop, targetM) && isDistinct(loop));
+    if (alternative) selected.push(alternative);
+  }
   for (const loop of loops) {
-    if (selected.length === MAX_LOOP_COUNT || loop.score > loops[0].score + MAX_SCORE_GAP) break;
-    if (selected.every((other) => getOverlap(loop, other) <= MAX_OVERLAP)) selected.push(loop);
+    if (selected.length === MAX_LOOP_COUNT || loop.score > best.score + MAX_SCORE_GAP) break;
+    if (isDistinct(loop)) selected.push(loop);
   }
   return selected;
 }
@@ -44,15 +55,17 @@ export function planLoops(
   }
   const position = snapLoopStart(graph, start);
   const random = createSeededRandom(seed);
-  const findLoopsWithin = (reachM: number) =>
-    findLoops(graph, position, { targetM: distanceM, reachM, random });
+  function selectLoopsWithin(reachM: number, knownLoops: Loop[]): Loop[] {
+    const newLoops = findLoops(graph, position, { targetM: distanceM, reachM, random });
+    return selectDistinctLoops([...knownLoops, ...newLoops], distanceM);
+  }
 
-  let loops = selectDistinctLoops(findLoopsWithin(distanceM));
+  let loops = selectLoopsWithin(distanceM, []);
   // In a sparse network, the loop nearest the target may be longer than the first search reaches.
   if (loops.length === 0 || loops[0].lengthM < MIN_LENGTH_SHARE * distanceM) {
-    loops = selectDistinctLoops([...loops, ...findLoopsWithin(2 * distanceM)]);
+    loops = selectLoopsWithin(2 * distanceM, loops);
   }
-  if (loops.length === 0) loops = selectDistinctLoops(findLoopsWithin(MAX_LOOP_DISTANCE_M));
+  if (loops.length === 0) loops = selectLoopsWithin(MAX_LOOP_DISTANCE_M, []);
   if (loops.length === 0) {
     throw new PlanningError('no_route', 0, 'The ways open to horses around start form no loop.');
   }

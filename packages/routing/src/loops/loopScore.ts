@@ -23,10 +23,18 @@ export interface Loop extends LoopMeasures {
   score: number;
 }
 
+function getLengthError(lengthM: number, targetM: number): number {
+  return Math.abs(lengthM - targetM) / targetM;
+}
+
+export function hasTargetLength({ lengthM }: LoopMeasures, targetM: number): boolean {
+  return getLengthError(lengthM, targetM) <= LENGTH_TOLERANCE;
+}
+
 /** Lower is better: cheap ways, the right length, no repeats, and a round rather than thin shape. */
 export function scoreLoop(measures: LoopMeasures, targetM: number): number {
   const { lengthM, cost, repeatedM, enclosedAreaM2 } = measures;
-  const lengthError = Math.abs(lengthM - targetM) / targetM;
+  const lengthError = getLengthError(lengthM, targetM);
   // The isoperimetric quotient: 1 for a circle, 0 for a ride out and back.
   const roundness = (4 * Math.PI * enclosedAreaM2) / (lengthM * lengthM);
   return (
