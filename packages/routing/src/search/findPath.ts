@@ -78,6 +78,8 @@ export function findPath(graph: Graph, from: EdgePosition, to: EdgePosition): Pa
       const head = arcTails[arc ^ 1];
       const cost = vertexCost + arcCosts[arc];
       if (cost >= costs[head]) continue;
+      const isDeadEnd = searchOffsets[head + 1] - searchOffsets[head] === 1;
+      if (isDeadEnd && head !== firstTarget && head !== secondTarget) continue;
       // A path changes zone only to leave the start's private zone or to enter the end's.
       const headZone = vertexZones[head];
       if (headZone !== zone && zone !== startZone && headZone !== endZone) continue;
