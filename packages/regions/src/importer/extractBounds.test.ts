@@ -21,6 +21,11 @@ test('ignores header bounds that miss the data', () => {
   expect(getExtractBounds(headerBounds, HIGHWAY_ENDS)).toEqual(DATA_BOUNDS);
 });
 
+test('ignores header bounds that hold only one part of a merged extract', () => {
+  const headerBounds = { minLat: 48, minLon: 9, maxLat: 48.05, maxLon: 9.05 };
+  expect(getExtractBounds(headerBounds, HIGHWAY_ENDS)).toEqual(DATA_BOUNDS);
+});
+
 test('ignores the far end of a long way when there are no header bounds', () => {
   expect(getExtractBounds(null, [...HIGHWAY_ENDS, { lat: 49, lon: 8 }])).toEqual(DATA_BOUNDS);
 });

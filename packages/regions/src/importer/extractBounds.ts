@@ -1,4 +1,5 @@
 import {
+  containsPoint,
   getBounds,
   getBoundsIntersection,
   padBounds,
@@ -10,6 +11,9 @@ import {
 const OUTLIER_FRACTION = 0.002;
 /** A header may state a far larger box than the data fills, up to the whole planet. */
 const MAX_EMPTY_MARGIN_M = 2_000;
+/** The header of a merged extract may state the box of only one part. */
+const MIN_COVERED_FRACTION = 0.9;
+const MAX_OVERHANG_M = 2_000;
 
 function getTrimmedRange(values: number[]): [number, number] {
   const sorted = Float64Array.from(values).sort();
@@ -17,12 +21,19 @@ function getTrimmedRange(values: number[]): [number, number] {
   return [sorted[outlierCount], sorted[sorted.length - 1 - outlierCount]];
 }
 
+function coversMostPoints(bounds: Bounds, points: LatLon[]): boolean {
+  const paddedBounds = padBounds(bounds, MAX_OVERHANG_M);
+  const coveredPoints = points.filter((point) => containsPoint(paddedBounds, point));
+  return coveredPoints.length >= MIN_COVERED_FRACTION * points.length;
+}
+
 /**
- * The box that an extract was cut to: `headerBounds` as far as it holds data, or else an estimate
- * from `highwayEnds`, the end points of its highways, which must not be empty.
+ * The box that an extract was cut to: `headerBounds` as far as it holds data, or, if it misses much
+ * of the data, an estimate from `highwayEnds`, the end points of its highways, which must not be
+ * empty.
  */
 export function getExtractBounds(headerBounds: Bounds | null, highwayEnds: LatLon[]): Bounds {
-  if (headerBounds) {
+  if (headerBounds && coversMostPoints(headerBounds, highwayEnds)) {
     const dataBounds = padBounds(getBounds(highwayEnds), MAX_EMPTY_MARGIN_M);
     const bounds = getBoundsIntersection(headerBounds, dataBounds);
     if (bounds.minLat < bounds.maxLat && bounds.minLon < bounds.maxLon) return bounds;
