@@ -1,8 +1,9 @@
-import { getDistanceM, getPathLengthM, simplifyPath, type LatLon } from '@hoofway/core';
+import { getDistanceM, getPathLengthM, type LatLon } from '@hoofway/core';
 import { estimateRideMinutes } from '@hoofway/routing';
 import type { RouteDetails } from '../../types/models';
 import { createGeometryInstructions } from '../ride/guidance/geometryTurns';
-import { runTaskSync, scaleProgress, type IncrementalTask } from './incrementalTask';
+import { simplifyInChunks } from '../ride/guidance/simplifyInChunks';
+import { runTaskSync, scaleProgress, type IncrementalTask } from '../incrementalTask';
 
 export const MIN_DRAWN_ROUTE_M = 50;
 const MIN_POINT_SPACING_M = 0.5;
@@ -49,13 +50,7 @@ function* cleanLine(line: readonly LatLon[]): IncrementalTask<LatLon[]> {
 
 function* simplifyLongLine(points: LatLon[]): IncrementalTask<LatLon[]> {
   if (points.length <= MAX_UNSIMPLIFIED_POINT_COUNT) return points;
-  const keptPoints = [points[0]];
-  for (let firstIndex = 0; firstIndex < points.length - 1; firstIndex += CHUNK_POINT_COUNT) {
-    const chunk = points.slice(firstIndex, firstIndex + CHUNK_POINT_COUNT + 1);
-    keptPoints.push(...simplifyPath(chunk, SIMPLIFY_TOLERANCE_M).slice(1));
-    yield firstIndex / points.length;
-  }
-  return keptPoints;
+  return yield* simplifyInChunks(points, SIMPLIFY_TOLERANCE_M);
 }
 
 /** An interruptible `createDrawnRoute`. */

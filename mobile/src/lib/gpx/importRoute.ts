@@ -5,7 +5,7 @@ import type { RouteDetails } from '../../types/models';
 import { normalizeRouteName } from '../planner/routeName';
 import { buildDrawnRoute, MIN_DRAWN_ROUTE_M } from './drawnRoute';
 import { GpxError } from './gpxError';
-import { runTask, scaleProgress, type IncrementalTask, type TaskOptions } from './incrementalTask';
+import { runTask, scaleProgress, type IncrementalTask, type TaskOptions } from '../incrementalTask';
 import { assertGpxSize, readGpxPositions } from './readGpx';
 
 /** A straight line across a wider gap between two segments would guide the rider off any way. */

@@ -2,15 +2,15 @@ import { Parser } from 'htmlparser2';
 import { decodeText, decodeTextChunks } from './decodeText';
 import { createNotGpxError, GpxCollector, type GpxPoint } from './gpxCollector';
 import { GpxError } from './gpxError';
-import type { IncrementalTask } from './incrementalTask';
+import type { IncrementalTask } from '../incrementalTask';
 
 const MAX_GPX_SIZE_MB = 20;
 export const MAX_GPX_SIZE_BYTES = MAX_GPX_SIZE_MB * 2 ** 20;
 
 const CHUNK_SIZE_BYTES = 32_768;
-/** A whole `<trkpt>` of the usual form, with no comment, CDATA or track element inside. */
+/** A whole `<trkpt>` of the usual form, with no comment, CDATA, line or other point inside. */
 const PLAIN_TRACK_POINT_PATTERN =
-  /<trkpt lat="([\d.-]+)" lon="([\d.-]+)"(?:\/>|>(?:[^<]*<(?![!?]|\/?trk))*[^<]*<\/trkpt>)\s*/g;
+  /<trkpt lat="([\d.-]+)" lon="([\d.-]+)"(?:\/>|>(?:[^<]*<(?![!?]|\/?(?:\w+:)?(?:trk|rte|rpt)))*[^<]*<\/trkpt>)\s*/gi;
 
 export interface GpxDocument {
   name: string | null;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { runTaskSync } from './incrementalTask';
+import { runTaskSync } from '../incrementalTask';
 import { readGpx, readGpxPositions } from './readGpx';
 import { createGpx } from './testing/gpxFixtures';
 
@@ -15,6 +15,8 @@ const FRAGMENTS = [
   '<trkpt lat="45" lon="6"><!-- </trkpt> --><name>Gate</name></trkpt>',
   `<!-- ${PLAIN_POINT.repeat(3)} -->`,
   `<desc><![CDATA[${PLAIN_POINT.repeat(3)}]]></desc>`,
+  '<trkpt lat="44" lon="5"><extensions><gpxx:rpt lat="43" lon="4"/></extensions></trkpt>',
+  '<trkpt lat="42" lon="3"></TRKPT><TRKPT lat="41" lon="2"></trkpt>',
   '</trkseg><trkseg>',
   '<!--',
 ];

@@ -1,10 +1,7 @@
-import {
-  getCumulativeDistancesM,
-  simplifyPath,
-  type Instruction,
-  type LatLon,
-} from '@hoofway/core';
+import { getCumulativeDistancesM, type Instruction, type LatLon } from '@hoofway/core';
+import { runTaskSync } from '../../incrementalTask';
 import { getLengthM, getTurnAngleAt } from '../polyline';
+import { simplifyInChunks } from './simplifyInChunks';
 
 /** About the error of a recorded track. */
 const CORNER_TOLERANCE_M = 8;
@@ -12,19 +9,11 @@ const MIN_TURN_DEG = 50;
 const MIN_UTURN_DEG = 150;
 /** Corners this close to each other or to an end of the line are one turn or none. */
 const CORNER_SPACING_M = 25;
-/** Douglas-Peucker is quadratic at worst, so long lines are simplified in chunks. */
-const CHUNK_POINT_COUNT = 1_000;
 
 /** The indexes of `points` that remain after simplification by `toleranceM`, ascending. */
 function findCornerIndexes(points: readonly LatLon[], toleranceM: number): number[] {
-  const indexes = [0];
-  for (let first = 0; first < points.length - 1; first += CHUNK_POINT_COUNT) {
-    const chunk = points
-      .slice(first, first + CHUNK_POINT_COUNT + 1)
-      .map(({ lat, lon }, offset) => ({ lat, lon, index: first + offset }));
-    for (const { index } of simplifyPath(chunk, toleranceM).slice(1)) indexes.push(index);
-  }
-  return indexes;
+  const indexedPoints = points.map(({ lat, lon }, index) => ({ lat, lon, index }));
+  return runTaskSync(simplifyInChunks(indexedPoints, toleranceM)).map(({ index }) => index);
 }
 
 export function createTurnInstruction(atIndex: number, angleDeg: number): Instruction {
