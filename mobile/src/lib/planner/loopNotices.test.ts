@@ -16,3 +16,8 @@ test.each([
 ])('describes an unreversedM of %s', (unreversedM, expectedText) => {
   expect(describeReversal({ unreversedM }, 'km')).toEqual(expectedText);
 });
+
+test('says so when no part of a loop is reversed', () => {
+  const loop = { distanceM: 974, unreversedM: 974 };
+  expect(describeReversal(loop, 'km')).toMatch(/^This loop can't be reversed/);
+});

@@ -20,8 +20,10 @@ export function describeLengthError(
 }
 
 /** Null unless `loop` is reversed and differs notably from the original. */
-export function describeReversal({ unreversedM = 0 }: RouteDetails, units: Units): string | null {
+export function describeReversal(loop: RouteDetails, units: Units): string | null {
+  const { unreversedM = 0, distanceM } = loop;
   if (unreversedM < MIN_DESCRIBED_UNREVERSED_M) return null;
+  if (unreversedM === distanceM) return "This loop can't be reversed: it is one-way or private.";
   const length = formatShortDistance(unreversedM, units);
   return `Not an exact reverse: ${length} of the original loop is one-way or private.`;
 }
