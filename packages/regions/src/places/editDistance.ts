@@ -3,15 +3,10 @@ export function isWithinOneEdit(first: string, second: string): boolean {
   if (Math.abs(first.length - second.length) > 1) return false;
   let index = 0;
   while (index < first.length && first[index] === second[index]) index++;
-  const areTailsEqual = (firstSkip: number, secondSkip: number) =>
-    first.slice(index + firstSkip) === second.slice(index + secondSkip);
+  if (first.length > second.length) return first.endsWith(second.slice(index));
+  if (first.length < second.length) return second.endsWith(first.slice(index));
   const isSwap = first[index] === second[index + 1] && first[index + 1] === second[index];
-  return (
-    areTailsEqual(1, 1) ||
-    areTailsEqual(1, 0) ||
-    areTailsEqual(0, 1) ||
-    (isSwap && areTailsEqual(2, 2))
-  );
+  return first.endsWith(second.slice(index + (isSwap ? 2 : 1)));
 }
 
 /** Every string that differs from `text` by swapping two adjacent characters. */

@@ -85,7 +85,10 @@ function addScores(
     const unknownWordScore =
       isWholeName && keyScore === EXACT_SCORE ? UNKNOWN_WORD_SCORE : -Infinity;
     let score = baseScore + keyScore + (isWholeName ? 0 : INNER_WORD_SCORE);
-    for (const word of otherWords) score += getOtherWordScore(place, word) ?? unknownWordScore;
+    for (const word of otherWords) {
+      score += getOtherWordScore(place, word) ?? unknownWordScore;
+      if (score === -Infinity) break;
+    }
     if (score > (scores.get(place) ?? -Infinity)) scores.set(place, score);
   }
 }
