@@ -2,7 +2,7 @@ import {
   formatShortDistance,
   getDistanceM,
   interpolatePoint,
-  projectOntoSegment,
+  projectOntoPath,
   type LatLon,
   type Units,
 } from '@hoofway/core';
@@ -22,13 +22,8 @@ export interface RouteGap {
 }
 
 function findNearestPoint(line: readonly LatLon[], point: LatLon): LatLon {
-  let nearest = { point: line[0], distanceM: Infinity };
-  for (let index = 1; index < line.length; index++) {
-    const { distanceM, fraction } = projectOntoSegment(point, line[index - 1], line[index]);
-    if (distanceM >= nearest.distanceM) continue;
-    nearest = { point: interpolatePoint(line[index - 1], line[index], fraction), distanceM };
-  }
-  return nearest.point;
+  const { segmentIndex, segmentFraction } = projectOntoPath(point, line);
+  return interpolatePoint(line[segmentIndex], line[segmentIndex + 1], segmentFraction);
 }
 
 function createGap(role: RouteGap['role'], requestedPoint: LatLon, routePoint: LatLon): RouteGap {

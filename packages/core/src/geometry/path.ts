@@ -24,6 +24,23 @@ export function projectOntoSegment(point: LatLon, start: LatLon, end: LatLon): S
   };
 }
 
+export interface PathProjection {
+  segmentIndex: number;
+  segmentFraction: number;
+  distanceM: number;
+}
+
+/** The position on `points` nearest to `point`; of equally near ones, the first. */
+export function projectOntoPath(point: LatLon, points: readonly LatLon[]): PathProjection {
+  let nearest = { segmentIndex: 0, segmentFraction: 0, distanceM: Infinity };
+  for (let index = 0; index < points.length - 1; index++) {
+    const { distanceM, fraction } = projectOntoSegment(point, points[index], points[index + 1]);
+    if (distanceM >= nearest.distanceM) continue;
+    nearest = { segmentIndex: index, segmentFraction: fraction, distanceM };
+  }
+  return nearest;
+}
+
 export function interpolatePoint(start: LatLon, end: LatLon, fraction: number): LatLon {
   return {
     lat: start.lat + (end.lat - start.lat) * fraction,

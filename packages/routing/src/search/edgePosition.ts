@@ -1,8 +1,9 @@
 import {
   getCumulativeDistancesM,
   interpolatePoint,
-  projectOntoSegment,
+  projectOntoPath,
   type LatLon,
+  type PathProjection,
 } from '@hoofway/core';
 import { getEdgePoints, type Graph } from '../graph/graph';
 
@@ -25,24 +26,12 @@ export interface Path {
   arcs: number[];
 }
 
-export interface EdgeProjection {
+export interface EdgeProjection extends PathProjection {
   edge: number;
-  distanceM: number;
-  segmentIndex: number;
-  segmentFraction: number;
 }
 
 export function projectOntoEdge(graph: Graph, edge: number, point: LatLon): EdgeProjection {
-  const points = getEdgePoints(graph, edge);
-  const nearest = { edge, distanceM: Infinity, segmentIndex: 0, segmentFraction: 0 };
-  for (let index = 0; index < points.length - 1; index++) {
-    const { distanceM, fraction } = projectOntoSegment(point, points[index], points[index + 1]);
-    if (distanceM >= nearest.distanceM) continue;
-    nearest.distanceM = distanceM;
-    nearest.segmentIndex = index;
-    nearest.segmentFraction = fraction;
-  }
-  return nearest;
+  return { edge, ...projectOntoPath(point, getEdgePoints(graph, edge)) };
 }
 
 export function getEdgePosition(graph: Graph, projection: EdgeProjection): EdgePosition {
